@@ -1,0 +1,9 @@
+import { formatNoteName } from '../noteNames';
+import { spellChord } from '../spelling';
+
+/** Root 10 and m7 give 'B♭m7', or 'Si♭ m7' where the root is a syllable and would run into it. */
+export function formatChordSymbol(root, chordType, noteNameStyle) {
+  const rootName = formatNoteName(spellChord(root, chordType).noteNames[0], noteNameStyle);
+  const needsSpace = noteNameStyle === 'solfege' && /^[a-z]/.test(chordType.suffix);
+  return `${rootName}${needsSpace ? ' ' : ''}${chordType.suffix}`;
+}

@@ -1,0 +1,19 @@
+/** An observable value, in the shape that React's useSyncExternalStore expects. */
+export function createStore(initialState) {
+  const listeners = new Set();
+  let state = initialState;
+
+  return {
+    getState: () => state,
+    setState(nextState) {
+      state = nextState;
+      listeners.forEach((listener) => listener(state));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
