@@ -1,0 +1,52 @@
+import { createNanoEvents } from 'nanoevents';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { createMixerBridge } from './createMixerBridge';
+import { openPhoneInput } from './openPhoneInput';
+import { PLAYBACK_SESSION } from './sessionOptions';
+
+export async function startPhoneHost() {
+  AudioManager.setAudioSessionOptions(PLAYBACK_SESSION);
+  await AudioManager.setAudioSessionActivity(true);
+
+  const emitter = createNanoEvents();
+  const context = new AudioContext();
+  const bridge = createMixerBridge(context.sampleRate, (message) =>
+    emitter.emit(message.type, message)
+  );
+  const node = context.createWorkletProcessingNode(bridge.processBlock, 'AudioRuntime');
+  // The library stops calling a node that no playing source feeds.
+  const silentSource = context.createConstantSource();
+  silentSource.offset.value = 0;
+  silentSource.connect(node);
+  node.connect(context.destination);
+  silentSource.start();
+  await context.resume();
+
+  function resume() {
+    // This rejects during a phone call, and the next note tries again.
+    if (context.state !== 'running') context.resume().catch(() => {});
+  }
+
+  emitter.on('error', ({ description }) => console.error(`Audio thread failed: ${description}`));
+  const subscription = AudioManager.addSystemEventListener('interruption', ({ type }) => {
+    if (type === 'began') emitter.emit('interruption');
+    else resume();
+  });
+
+  return {
+    sampleRate: context.sampleRate,
+    on: (type, listener) => emitter.on(type, listener),
+    sendCommands: bridge.sendCommands,
+    sendSampleSet: bridge.sendSampleSet,
+    openInput: (onLost) => openPhoneInput(context, node, onLost),
+    // On Android this takes the audio focus from other apps, so it is on only during a take.
+    observeInterruptions: (isEnabled) => AudioManager.observeAudioInterruptions(isEnabled),
+    suspend: () => context.suspend(),
+    resume,
+    close() {
+      subscription.remove();
+      silentSource.stop();
+      return context.close();
+    },
+  };
+}
