@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import StateMessage from './src/components/StateMessage';
+import ToastHost from './src/components/ToastHost';
+import { colors } from './src/constants/theme';
+import { SoundProvider } from './src/contexts/SoundContext';
+import { StorageProvider } from './src/contexts/StorageContext';
+import RootNavigator from './src/navigation/RootNavigator';
+import { initializeI18n } from './src/services/i18n';
+
+initializeI18n();
+
+/** `adapters` holds the entry point's implementations of the contracts in src/interfaces. */
+export default function App({ adapters }) {
+  const renderContent = (hasRestarted) => (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StorageProvider fallback={<StateMessage title={t('common.loading')} />}>
+        <SoundProvider audioEngine={adapters.audioEngine}>
+          <RootNavigator startsAtHome={hasRestarted} />
+        </SoundProvider>
+      </StorageProvider>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+
+  return (
+    <View style={styles.app}>
+      <StatusBar style="light" />
+      <ErrorBoundary renderContent={renderContent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: colors.background },
+});

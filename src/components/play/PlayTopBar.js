@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MAX_TRANSPOSE } from '../../constants/guitar';
+import { INSTRUMENTS } from '../../constants/instruments';
+import { PLAY_MODES } from '../../constants/options';
+import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { formatSigned } from '../../utils/format';
+import { createRange } from '../../utils/math';
+import BackButton from '../BackButton';
+import Chip from '../Chip';
+import PickerChip from '../PickerChip';
+import SegmentedControl from '../SegmentedControl';
+import Toolbar from '../Toolbar';
+import { getTuningName } from '../tunings/tuningLabels';
+import TuningSheet from '../tunings/TuningSheet';
+import CatalogPicker from './CatalogPicker';
+
+const listTranspositions = () =>
+  createRange(-MAX_TRANSPOSE, MAX_TRANSPOSE).map((id) => ({ id, label: formatSigned(id) }));
+
+export default function PlayTopBar() {
+  const { t } = useTranslation();
+  const { settings, updateSettings, instrument, tuning } = usePlaySettings();
+  const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
+
+  return (
+    <Toolbar>
+      <BackButton isCompact />
+      <CatalogPicker
+        testID="pick-guitar"
+        title={t('play.guitar')}
+        catalog={INSTRUMENTS}
+        catalogName="guitars"
+        columns={[2, 4]}
+        hasMenu={false}
+        style={styles.guitarChip}
+        selectedItem={instrument}
+        onSelect={(instrumentId) => updateSettings({ instrumentId })}
+      />
+      <SegmentedControl
+        isCompact
+        label={t('play.mode')}
+        testIDPrefix="mode"
+        options={PLAY_MODES.map((id) => ({ id, label: t(`play.modes.${id}`) }))}
+        selectedId={settings.mode}
+        onSelect={(mode) => updateSettings({ mode })}
+      />
+      <Chip
+        testID="pick-tuning"
+        label={getTuningName(tuning, t)}
+        aria-label={`${t('tuningSheet.title')}: ${getTuningName(tuning, t)}`}
+        onPress={() => setIsTuningSheetOpen(true)}
+        style={styles.tuningChip}
+      />
+      <PickerChip
+        testID="pick-transpose"
+        icon="swap-vertical"
+        title={t('play.transpose')}
+        label={formatSigned(settings.transpose)}
+        isActive={settings.transpose !== 0}
+        columns={[5, 9]}
+        listOptions={listTranspositions}
+        selectedId={settings.transpose}
+        onSelect={(transpose) => updateSettings({ transpose })}
+      />
+      {isTuningSheetOpen && <TuningSheet onClose={() => setIsTuningSheetOpen(false)} />}
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  guitarChip: { flexShrink: 0 },
+  tuningChip: { flexShrink: 1, maxWidth: 180 },
+});

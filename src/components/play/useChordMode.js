@@ -1,0 +1,58 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatChordSymbol } from '../../music/chords/chordSymbol';
+import { listBarres, listShapeCells } from '../../music/chords/shapes';
+import { listVoicings } from '../../music/chords/voicings';
+import { createChordMarkers } from '../../music/markers';
+import { revealFrets } from '../../music/neckGeometry';
+import { createNoteNamer } from '../../music/noteNames';
+import { getFretRange, getPitchClass } from '../../music/notes';
+import { spellChord } from '../../music/spelling';
+
+/** A transposed chord keeps its shape, as under a capo, and is named for what sounds. */
+function createDisplay({ shape, root, chordType, setup, noteNameStyle, t }) {
+  const soundingRoot = getPitchClass(root + setup.transpose);
+  const symbol = formatChordSymbol(soundingRoot, chordType, noteNameStyle);
+  const shapeSymbol = formatChordSymbol(root, chordType, noteNameStyle);
+  return {
+    namer: createNoteNamer(spellChord(soundingRoot, chordType).pitchClassNames, noteNameStyle),
+    markers: shape ? createChordMarkers({ shape, setup, soundingRoot }) : [],
+    barres: shape ? listBarres(shape) : [],
+    chord: {
+      title: soundingRoot === root ? symbol : t('play.shapeTitle', { symbol, shapeSymbol }),
+      cells: shape ? listShapeCells(shape) : [],
+    },
+  };
+}
+
+/** What Chords mode shows. Each chord keeps its chosen voicing, so a progression can mix them. */
+export function useChordMode({ settings, setup, chordType }, noteNameStyle, viewStore) {
+  const { t } = useTranslation();
+  const { mode, root } = settings;
+  const { openNotes } = setup;
+  const [voicingIndexes, setVoicingIndexes] = useState({});
+  const chordKey = `${root} ${chordType.id} ${openNotes}`;
+  const voicingIndex = voicingIndexes[chordKey] ?? 0;
+
+  const voicings = useMemo(
+    () => (mode === 'chords' ? listVoicings(root, chordType, openNotes) : []),
+    [mode, root, chordType, openNotes]
+  );
+  const shape = voicings[voicingIndex];
+  const display = useMemo(
+    () => createDisplay({ shape, root, chordType, setup, noteNameStyle, t }),
+    [shape, root, chordType, setup, noteNameStyle, t]
+  );
+
+  useEffect(() => {
+    if (display.markers.length === 0) return;
+    viewStore.setState(revealFrets(viewStore.getState(), getFretRange(display.markers)));
+  }, [display, viewStore]);
+
+  return {
+    display,
+    voicingIndex,
+    voicingCount: voicings.length,
+    selectVoicing: (index) => setVoicingIndexes({ ...voicingIndexes, [chordKey]: index }),
+  };
+}

@@ -1,0 +1,47 @@
+import { useEffect, useRef } from 'react';
+import { useSound } from '../../contexts/SoundContext';
+import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { addRecentChord, isSameChord } from '../../music/chords/recentChords';
+
+/**
+ * Changes the chord and keeps the list of recent ones. Going from G to Am takes two picks and
+ * passes through A, which leaves the list again unless it was played.
+ */
+export function useChordSelection() {
+  const { guitar } = useSound();
+  const { settings, updateSettings, chordType } = usePlaySettings();
+  const currentChord = { root: settings.root, chordTypeId: chordType.id };
+  const recentChords = addRecentChord(settings.recentChords, currentChord);
+  /** After a first pick: the field that it changed, and the list before it. */
+  const firstPickRef = useRef(null);
+
+  useEffect(
+    () =>
+      guitar.on('note', () => {
+        firstPickRef.current = null;
+      }),
+    [guitar]
+  );
+
+  function pickField(field, value) {
+    const firstPick = firstPickRef.current;
+    const isSecondPick = firstPick !== null && firstPick.field !== field;
+    const chord = { ...currentChord, [field]: value };
+    const previousChords = isSecondPick ? firstPick.recentChords : recentChords;
+    firstPickRef.current = isSecondPick ? null : { field, recentChords };
+    updateSettings({ ...chord, recentChords: addRecentChord(previousChords, chord) });
+  }
+
+  function selectRecentChord(chord) {
+    firstPickRef.current = null;
+    updateSettings({ ...chord, recentChords });
+  }
+
+  return {
+    recentChords,
+    isCurrentChord: (chord) => isSameChord(chord, currentChord),
+    pickRoot: (root) => pickField('root', root),
+    pickChordType: (chordTypeId) => pickField('chordTypeId', chordTypeId),
+    selectRecentChord,
+  };
+}

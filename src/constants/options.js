@@ -1,0 +1,3 @@
+export const PLAY_MODES = ['solo', 'scales', 'chords'];
+export const LANGUAGES = ['en', 'es'];
+export const LANGUAGE_SETTINGS = ['device', ...LANGUAGES];

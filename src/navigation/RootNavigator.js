@@ -1,0 +1,61 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../constants/theme';
+import TabNavigator from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.amber,
+    background: colors.background,
+    card: colors.panel,
+    border: colors.glassBorder,
+  },
+};
+
+const LINKING = {
+  prefixes: ['amberfret://'],
+  config: {
+    // A screen opened by a link gets the tabs below it, so Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Settings: 'settings' } },
+      Play: 'play',
+    },
+  },
+};
+
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
+// Without flex, a browser lets a card grow with its content instead of scrolling it.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// A slide along a string must not swipe back, and the rotation is transition enough.
+const NECK_OPTIONS = { gestureEnabled: false, animation: 'none' };
+
+export default function RootNavigator({ startsAtHome }) {
+  const { t } = useTranslation();
+  const formatTitle = (options, route) =>
+    `${t(`screens.${route?.name ?? 'Home'}`)} · ${t('common.appName')}`;
+
+  // getComponent keeps each screen's modules out of the launch.
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={LINKING}
+      initialState={startsAtHome ? HOME_STATE : undefined}
+      documentTitle={{ formatter: formatTitle }}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Play"
+          options={NECK_OPTIONS}
+          getComponent={() => require('../screens/PlayScreen').default}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

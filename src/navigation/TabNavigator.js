@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import { colors } from '../constants/theme';
+import HomeScreen from '../screens/HomeScreen';
+
+const Tab = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 56;
+const TAB_ICONS = { Home: 'home', Settings: 'settings' };
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    title: t(`screens.${route.name}`),
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={`${TAB_ICONS[route.name]}${focused ? '' : '-outline'}`} size={22} color={color} />
+    ),
+  });
+
+  return (
+    <Tab.Navigator screenOptions={getScreenOptions}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => require('../screens/SettingsScreen').default}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import PlayCard from '../components/home/PlayCard';
+import Tile from '../components/home/Tile';
+import Screen from '../components/Screen';
+import { colors, spacing } from '../constants/theme';
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  return (
+    <LinearGradient colors={colors.homeGradient} style={styles.background}>
+      <Screen title={t('common.appName')} subtitle={t('home.tagline')}>
+        <PlayCard onPress={() => navigation.navigate('Play')} />
+        <View style={styles.tiles}>
+          <Tile
+            routeName="Settings"
+            icon="settings"
+            color={colors.ivory}
+            status={t('home.settingsStatus')}
+          />
+        </View>
+      </Screen>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import { CHORD_TYPES, DEFAULT_CHORD_TYPE_ID } from '../../constants/chordTypes';
+import { DEFAULT_ZOOM, MAX_TRANSPOSE, MAX_ZOOM, MIN_ZOOM } from '../../constants/guitar';
+import { DEFAULT_INSTRUMENT_ID, INSTRUMENTS } from '../../constants/instruments';
+import { LANGUAGE_SETTINGS, PLAY_MODES } from '../../constants/options';
+import { DEFAULT_SCALE_ID, SCALES } from '../../constants/scales';
+import { MAX_STRING_OFFSET, STANDARD_TUNING } from '../../constants/tunings';
+import { NOTE_NAME_STYLES } from '../../music/noteNames';
+import { defineId, defineInteger, defineList, defineNumber, defineSettings } from './schemaHelpers';
+
+const PITCH_CLASS = defineInteger(0, 11);
+const PITCH_CLASS_A = 9;
+
+const CUSTOM_TUNING = v.object({
+  id: v.string(),
+  name: v.string(),
+  openNotes: v.tuple(
+    STANDARD_TUNING.openNotes.map((note) =>
+      defineInteger(note - MAX_STRING_OFFSET, note + MAX_STRING_OFFSET)
+    )
+  ),
+  custom: v.literal(true),
+});
+
+/** The schema of each stored document, by name. */
+export const DOCUMENT_SCHEMAS = {
+  preferences: defineSettings({
+    language: [v.picklist(LANGUAGE_SETTINGS), 'device'],
+    noteNameStyle: [v.picklist(NOTE_NAME_STYLES), 'letter'],
+  }),
+  playSettings: defineSettings({
+    instrumentId: [defineId(INSTRUMENTS), DEFAULT_INSTRUMENT_ID],
+    tuningId: [v.string(), STANDARD_TUNING.id],
+    transpose: [defineInteger(-MAX_TRANSPOSE, MAX_TRANSPOSE), 0],
+    mode: [v.picklist(PLAY_MODES), 'solo'],
+    root: [PITCH_CLASS, PITCH_CLASS_A],
+    scaleId: [defineId(SCALES), DEFAULT_SCALE_ID],
+    chordTypeId: [defineId(CHORD_TYPES), DEFAULT_CHORD_TYPE_ID],
+    zoom: [defineNumber(MIN_ZOOM, MAX_ZOOM), DEFAULT_ZOOM],
+    leftHanded: [v.boolean(), false],
+    letRing: [v.boolean(), true],
+    labelMode: [v.picklist(['names', 'degrees']), 'names'],
+    recentChords: [
+      defineList(v.object({ root: PITCH_CLASS, chordTypeId: defineId(CHORD_TYPES) })),
+      [],
+    ],
+  }),
+  tunings: defineList(CUSTOM_TUNING),
+};
