@@ -1,6 +1,10 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/chromium.cjs');
-const { BUILD_SERVER, DEV_SERVER } = require('./test/browser/support/servers.cjs');
+const {
+  BUILD_SERVER,
+  DEV_SERVER,
+  MICROPHONE_FILE,
+} = require('./test/browser/support/environment.cjs');
 
 module.exports = defineConfig({
   testDir: 'test/browser',
@@ -10,6 +14,7 @@ module.exports = defineConfig({
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  globalSetup: require.resolve('./test/browser/support/writeMicrophoneSignal.js'),
   webServer: [BUILD_SERVER, DEV_SERVER],
   use: {
     baseURL: BUILD_SERVER.url,
@@ -17,6 +22,12 @@ module.exports = defineConfig({
     hasTouch: true,
     locale: 'en-US',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-audio-capture=${MICROPHONE_FILE}`,
+      ],
+    },
   },
 });

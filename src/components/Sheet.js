@@ -8,6 +8,7 @@ import {
   Text,
   View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, typography } from '../constants/theme';
 import IconButton from './IconButton';
@@ -16,7 +17,7 @@ import IconButton from './IconButton';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** A bottom sheet that is open while it is mounted. `footer` stays below the scrolling content. */
-export default function Sheet({ title, onClose, footer, isScrollEnabled = true, children }) {
+export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const margins = {
@@ -34,33 +35,32 @@ export default function Sheet({ title, onClose, footer, isScrollEnabled = true, 
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, margins]}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              testID="close-sheet"
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          <ScrollView
-            scrollEnabled={isScrollEnabled}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+      {/* On Android a modal is a window of its own, outside any other gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, margins]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+            <View style={styles.header}>
+              <Text role="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                testID="close-sheet"
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -119,3 +119,11 @@ export const guitarFinishes = {
     gauges: STEEL_GAUGES,
   },
 };
+
+export const pedalColors = {
+  overdrive: '#fb923c',
+  delay: '#60a5fa',
+  chorus: '#4ade80',
+  reverb: colors.lavender,
+  flanger: '#f472b6',
+};

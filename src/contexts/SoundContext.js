@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 import { startAudio } from '../services/sound/startAudio';
+import { useDocuments } from './StorageContext';
 import { useAppStateEffect } from './useAppStateEffect';
 import { usePlaySettings } from './usePlaySettings';
 import { useStore } from './useStore';
@@ -15,18 +16,19 @@ import { useStore } from './useStore';
 const SoundContext = createContext(null);
 
 export function SoundProvider({ audioEngine, children }) {
-  const bufferFrames = 128;
+  const { audioSettings, pedals } = useDocuments();
+  const bufferFrames = useStore(audioSettings, (settings) => settings.bufferFrames);
   const { instrument } = usePlaySettings();
   const [audio, setAudio] = useState(null);
   const [restartCount, restartEngine] = useReducer((count) => count + 1, 0);
 
   useLayoutEffect(() => {
-    const startedAudio = startAudio(audioEngine, { bufferFrames });
+    const startedAudio = startAudio(audioEngine, { bufferFrames, pedals });
     setAudio(startedAudio);
     return () => {
       startedAudio.close();
     };
-  }, [audioEngine, bufferFrames, restartCount]);
+  }, [audioEngine, bufferFrames, pedals, restartCount]);
 
   // The samples load before Play opens, so that its first touch is heard at once.
   useEffect(() => {

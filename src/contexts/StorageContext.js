@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { applyLanguage } from '../services/i18n';
 import { openDocuments } from '../services/storage/openDocuments';
 import { showToast } from '../services/toast';
@@ -32,9 +32,5 @@ export const useDocuments = () => use(StorageContext);
 /** A document that is an object, as [fields, updateFields]. */
 export function useSettingsDocument(name) {
   const store = useDocuments()[name];
-  const updateFields = useCallback(
-    (changes) => store.update((fields) => ({ ...fields, ...changes })),
-    [store]
-  );
-  return [useStore(store), updateFields];
+  return [useStore(store), store.updateFields];
 }

@@ -10,8 +10,7 @@ export function useTunings() {
   const customTunings = useStore(documents.tunings);
   const tuningId = useStore(documents.playSettings, (settings) => settings.tuningId);
 
-  const selectTuning = (id) =>
-    documents.playSettings.update((settings) => ({ ...settings, tuningId: id }));
+  const selectTuning = (id) => documents.playSettings.updateFields({ tuningId: id });
 
   return {
     customTunings,

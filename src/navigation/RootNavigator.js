@@ -25,6 +25,7 @@ const LINKING = {
     screens: {
       Tabs: { screens: { Home: '', Settings: 'settings' } },
       Play: 'play',
+      LiveInput: 'live',
     },
   },
 };
@@ -54,6 +55,10 @@ export default function RootNavigator({ startsAtHome }) {
           name="Play"
           options={NECK_OPTIONS}
           getComponent={() => require('../screens/PlayScreen').default}
+        />
+        <Stack.Screen
+          name="LiveInput"
+          getComponent={() => require('../screens/LiveInputScreen').default}
         />
       </Stack.Navigator>
     </NavigationContainer>

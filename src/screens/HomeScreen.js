@@ -15,6 +15,12 @@ export default function HomeScreen({ navigation }) {
         <PlayCard onPress={() => navigation.navigate('Play')} />
         <View style={styles.tiles}>
           <Tile
+            routeName="LiveInput"
+            icon="mic"
+            color={colors.teal}
+            status={t('home.liveStatus')}
+          />
+          <Tile
             routeName="Settings"
             icon="settings"
             color={colors.ivory}

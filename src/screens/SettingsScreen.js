@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
+import BufferSizeSetting from '../components/settings/BufferSizeSetting';
 import FretboardSettings from '../components/settings/FretboardSettings';
-import LanguageSettings from '../components/settings/LanguageSettings';
+import LanguageSetting from '../components/settings/LanguageSetting';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
@@ -10,7 +11,8 @@ export default function SettingsScreen() {
     <Screen title={t('screens.Settings')}>
       <FretboardSettings />
       <Panel title={t('settings.general')}>
-        <LanguageSettings />
+        <LanguageSetting />
+        <BufferSizeSetting />
       </Panel>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { createRange } from '../../src/utils/math';
-import { convertMidiToHz, measureAmplitude, measurePeak, sliceAudio } from '../support/analysis';
-import { goBack, hearMidi, openPlay, readNeck, waitForNeck } from './support/app';
+import { convertMidiToHz, measureAmplitude, sliceAudio } from '../support/analysis';
+import { goBack, hearFinalPeak, hearMidi, openPlay, readNeck, waitForNeck } from './support/app';
 import { captureAudio } from './support/audioTap';
 import { expect, test } from './support/fixtures';
 
@@ -8,8 +8,6 @@ const OPEN_MIDIS = { 6: 40, 5: 45, 4: 50, 3: 55, 2: 59, 1: 64 };
 
 const measureNote = (audio, midi) =>
   measureAmplitude(sliceAudio(audio, -0.2), convertMidiToHz(midi));
-const hearFinalPeak = async (page, action) =>
-  measurePeak(sliceAudio(await captureAudio(page, action), -0.1));
 
 test('acceptance 2: string 6 at fret 5 sounds A2 and shows A', async ({ page, touch }) => {
   await openPlay(page);

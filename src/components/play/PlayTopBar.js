@@ -9,6 +9,7 @@ import { formatSigned } from '../../utils/format';
 import { createRange } from '../../utils/math';
 import BackButton from '../BackButton';
 import Chip from '../Chip';
+import PedalboardButton from '../pedals/PedalboardButton';
 import PickerChip from '../PickerChip';
 import SegmentedControl from '../SegmentedControl';
 import Toolbar from '../Toolbar';
@@ -25,7 +26,7 @@ export default function PlayTopBar() {
   const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
   return (
-    <Toolbar>
+    <Toolbar trailing={<PedalboardButton isCompact />}>
       <BackButton isCompact />
       <CatalogPicker
         testID="pick-guitar"

@@ -14,18 +14,26 @@ async function startEngine(audioEngine, options) {
 
 /**
  * Returns a guitar at once. It plays through `audioEngine` if that starts, and through expo-audio
- * otherwise. `engineState` is a store of { status, session }.
+ * otherwise. The engine follows the `pedals` store. `engineState` is a store of { status, session }.
  */
-export function startAudio(audioEngine, options) {
+export function startAudio(audioEngine, { bufferFrames, pedals }) {
   const engineState = createStore({ status: 'starting', session: null });
-  const outputPromise = startEngine(audioEngine, options).then((state) => {
+  const sendPedals = () => engineState.getState().session?.setPedals(pedals.getState());
+  const unsubscribeFromPedals = pedals.subscribe(sendPedals);
+
+  const outputPromise = startEngine(audioEngine, { bufferFrames }).then((state) => {
     engineState.setState(state);
+    sendPedals();
     return state.session ? createEngineOutput(state.session) : createPlayerPool();
   });
 
   return {
     engineState,
     guitar: createGuitar(outputPromise),
-    close: async () => (await outputPromise).close(),
+    async close() {
+      unsubscribeFromPedals();
+      const output = await outputPromise;
+      await output.close();
+    },
   };
 }

@@ -32,6 +32,12 @@ export function createDocumentStore({ key, schema, onSaveError }) {
     savedState = state;
   }
 
+  /** Changes the state at once and saves it in the background. */
+  function update(updateState) {
+    store.setState(updateState(store.getState()));
+    return enqueueTask(() => writeState(store.getState())).catch(onSaveError);
+  }
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
@@ -52,11 +58,8 @@ export function createDocumentStore({ key, schema, onSaveError }) {
       return isWritable;
     },
 
-    /** Changes the state at once and saves it in the background. */
-    update(updateState) {
-      store.setState(updateState(store.getState()));
-      return enqueueTask(() => writeState(store.getState())).catch(onSaveError);
-    },
+    update,
+    updateFields: (changes) => update((fields) => ({ ...fields, ...changes })),
 
     /** Changes the state only once it is saved, and rejects otherwise. */
     commit: (updateState) =>

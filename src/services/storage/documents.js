@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { CHORD_TYPES, DEFAULT_CHORD_TYPE_ID } from '../../constants/chordTypes';
 import { DEFAULT_ZOOM, MAX_TRANSPOSE, MAX_ZOOM, MIN_ZOOM } from '../../constants/guitar';
 import { DEFAULT_INSTRUMENT_ID, INSTRUMENTS } from '../../constants/instruments';
-import { LANGUAGE_SETTINGS, PLAY_MODES } from '../../constants/options';
+import {
+  BUFFER_FRAME_SIZES,
+  INPUT_GAIN_DB,
+  LANGUAGE_SETTINGS,
+  PLAY_MODES,
+} from '../../constants/options';
+import { PEDAL_KINDS, PEDAL_PARAMS } from '../../constants/pedals';
 import { DEFAULT_SCALE_ID, SCALES } from '../../constants/scales';
 import { MAX_STRING_OFFSET, STANDARD_TUNING } from '../../constants/tunings';
 import { NOTE_NAME_STYLES } from '../../music/noteNames';
@@ -20,6 +26,31 @@ const CUSTOM_TUNING = v.object({
     )
   ),
   custom: v.literal(true),
+});
+
+function definePedal(kind) {
+  const params = Object.entries(PEDAL_PARAMS[kind]).map(([name, { min, max, defaultValue }]) => [
+    name,
+    [defineNumber(min, max), defaultValue],
+  ]);
+  return v.object({
+    id: v.string(),
+    kind: v.literal(kind),
+    enabled: v.boolean(),
+    order: v.number(),
+    params: defineSettings(Object.fromEntries(params)),
+  });
+}
+
+const PEDALS = defineList(v.variant('kind', PEDAL_KINDS.map(definePedal)));
+const TIMESTAMP = v.pipe(v.string(), v.isoTimestamp());
+
+const PRESET = v.object({
+  id: v.string(),
+  name: v.string(),
+  pedals: PEDALS,
+  createdAt: TIMESTAMP,
+  updatedAt: TIMESTAMP,
 });
 
 /** The schema of each stored document, by name. */
@@ -46,4 +77,12 @@ export const DOCUMENT_SCHEMAS = {
     ],
   }),
   tunings: defineList(CUSTOM_TUNING),
+  audioSettings: defineSettings({
+    bufferFrames: [v.picklist(BUFFER_FRAME_SIZES), 128],
+    inputGainDb: [defineNumber(INPUT_GAIN_DB.min, INPUT_GAIN_DB.max), 0],
+    monitor: [v.boolean(), true],
+    lastLatencyMs: [v.nullable(v.number()), null],
+  }),
+  pedals: PEDALS,
+  presets: defineList(PRESET),
 };

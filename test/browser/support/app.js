@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { measureMidi, sliceAudio } from '../../support/analysis';
+import { measureMidi, measurePeak, sliceAudio } from '../../support/analysis';
 import { captureAudio, waitForAudioTap } from './audioTap';
 
 /** Stores documents ({ name: data }) before the first launch. A reload keeps what the app saved. */
@@ -82,4 +82,12 @@ export async function readNeck(page) {
 /** The pitch that sounds after `action`, as a fractional MIDI number. */
 export async function hearMidi(page, action) {
   return measureMidi(sliceAudio(await captureAudio(page, action, 0.2), -0.12));
+}
+
+export const seedPedals = (page, pedals) =>
+  seedDocuments(page, { pedals: pedals.map((pedal, order) => ({ ...pedal, order })) });
+
+/** The peak level that remains 0.2 s after `action`. */
+export async function hearFinalPeak(page, action) {
+  return measurePeak(sliceAudio(await captureAudio(page, action), -0.1));
 }

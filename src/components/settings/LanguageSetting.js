@@ -4,7 +4,7 @@ import { usePreferences } from '../../contexts/usePreferences';
 import Row from '../Row';
 import SegmentedControl from '../SegmentedControl';
 
-export default function LanguageSettings() {
+export default function LanguageSetting() {
   const { t } = useTranslation();
   const [preferences, updatePreferences] = usePreferences();
   return (

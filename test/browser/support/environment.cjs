@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
+const MICROPHONE_FILE = path.join(ROOT_DIRECTORY, 'test/generated/microphone.wav');
 const BUILD_PORT = Number(process.env.TEST_PORT ?? 4173);
 const DEV_PORT = BUILD_PORT + 1;
 
@@ -18,4 +19,4 @@ const DEV_SERVER = {
   env: { BROWSER: 'none', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
 };
 
-module.exports = { BUILD_SERVER, DEV_SERVER };
+module.exports = { BUILD_SERVER, DEV_SERVER, MICROPHONE_FILE };
