@@ -6,6 +6,7 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import StateMessage from './src/components/StateMessage';
 import ToastHost from './src/components/ToastHost';
 import { colors } from './src/constants/theme';
+import { RecordingsProvider } from './src/contexts/RecordingsContext';
 import { SoundProvider } from './src/contexts/SoundContext';
 import { StorageProvider } from './src/contexts/StorageContext';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -19,7 +20,9 @@ export default function App({ adapters }) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StorageProvider fallback={<StateMessage title={t('common.loading')} />}>
         <SoundProvider audioEngine={adapters.audioEngine}>
-          <RootNavigator startsAtHome={hasRestarted} />
+          <RecordingsProvider encoder={adapters.encoder}>
+            <RootNavigator startsAtHome={hasRestarted} />
+          </RecordingsProvider>
         </SoundProvider>
       </StorageProvider>
       <ToastHost />

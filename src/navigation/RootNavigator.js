@@ -23,9 +23,10 @@ const LINKING = {
     // A screen opened by a link gets the tabs below it, so Back always leads somewhere.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Settings: 'settings' } },
+      Tabs: { screens: { Home: '', Recordings: 'recordings', Settings: 'settings' } },
       Play: 'play',
       LiveInput: 'live',
+      Recording: 'recordings/:id',
     },
   },
 };
@@ -59,6 +60,10 @@ export default function RootNavigator({ startsAtHome }) {
         <Stack.Screen
           name="LiveInput"
           getComponent={() => require('../screens/LiveInputScreen').default}
+        />
+        <Stack.Screen
+          name="Recording"
+          getComponent={() => require('../screens/RecordingScreen').default}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,7 @@ import HomeScreen from '../screens/HomeScreen';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
-const TAB_ICONS = { Home: 'home', Settings: 'settings' };
+const TAB_ICONS = { Home: 'home', Recordings: 'albums', Settings: 'settings' };
 
 export default function TabNavigator() {
   const { t } = useTranslation();
@@ -27,6 +27,10 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Recordings"
+        getComponent={() => require('../screens/RecordingsScreen').default}
+      />
       <Tab.Screen
         name="Settings"
         getComponent={() => require('../screens/SettingsScreen').default}

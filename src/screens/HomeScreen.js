@@ -5,9 +5,11 @@ import PlayCard from '../components/home/PlayCard';
 import Tile from '../components/home/Tile';
 import Screen from '../components/Screen';
 import { colors, spacing } from '../constants/theme';
+import { useRecordings } from '../contexts/RecordingsContext';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const recordingCount = useRecordings().recordings.length;
 
   return (
     <LinearGradient colors={colors.homeGradient} style={styles.background}>
@@ -19,6 +21,16 @@ export default function HomeScreen({ navigation }) {
             icon="mic"
             color={colors.teal}
             status={t('home.liveStatus')}
+          />
+          <Tile
+            routeName="Recordings"
+            icon="albums"
+            color={colors.dangerText}
+            status={
+              recordingCount === 0
+                ? t('recordings.emptyTitle')
+                : t('recordings.count', { count: recordingCount })
+            }
           />
           <Tile
             routeName="Settings"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
 import BufferSizeSetting from '../components/settings/BufferSizeSetting';
+import DeleteDataSetting from '../components/settings/DeleteDataSetting';
 import FretboardSettings from '../components/settings/FretboardSettings';
 import LanguageSetting from '../components/settings/LanguageSetting';
 
@@ -13,6 +14,9 @@ export default function SettingsScreen() {
       <Panel title={t('settings.general')}>
         <LanguageSetting />
         <BufferSizeSetting />
+      </Panel>
+      <Panel title={t('settings.yourData')}>
+        <DeleteDataSetting />
       </Panel>
     </Screen>
   );

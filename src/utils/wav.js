@@ -22,3 +22,11 @@ export function createWavHeader(frameCount, sampleRate) {
   view.setUint32(40, dataBytes, true);
   return header;
 }
+
+export function parseWavHeader(header) {
+  const view = new DataView(header.buffer, header.byteOffset);
+  return {
+    sampleRate: view.getUint32(24, true),
+    frameCount: view.getUint32(40, true) / BYTES_PER_SAMPLE,
+  };
+}

@@ -23,7 +23,7 @@ test('acceptance 5: a reordered chain reloads from its preset', async ({ page, t
   const handles = page.getByTestId('pedal-handle');
   await touch.dragFinger(await getCenter(handles.nth(1)), await getCenter(handles.first()));
   await expect(page.getByTestId('pedal-name')).toHaveText(['Reverb', 'Delay']);
-  await page.getByTestId('open-presets').click();
+  await page.getByTestId('open-presets').tap();
   await savePreset(page, 'Clean');
   await page.getByTestId('back-to-pedals').tap();
   await page.getByLabel('Remove Reverb').tap();

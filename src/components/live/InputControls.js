@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { INPUT_GAIN_DB } from '../../constants/options';
 import { typography } from '../../constants/theme';
+import { useIsRecording } from '../../contexts/RecordingsContext';
 import { useSettingsDocument } from '../../contexts/StorageContext';
 import { useScreenAwake } from '../../contexts/useScreenAwake';
 import { formatSigned } from '../../utils/format';
@@ -9,6 +10,7 @@ import Banner from '../Banner';
 import IconButton from '../IconButton';
 import Panel from '../Panel';
 import PedalboardButton from '../pedals/PedalboardButton';
+import RecordButton from '../recordings/RecordButton';
 import Row from '../Row';
 import ValueSlider from '../ValueSlider';
 import LevelMeter from './LevelMeter';
@@ -26,12 +28,14 @@ function describeLatency(latency, t) {
 export default function InputControls({ liveInput, device, monitor, latency }) {
   const { t } = useTranslation();
   const [{ inputGainDb }] = useSettingsDocument('audioSettings');
+  const isRecording = useIsRecording();
   const gainText = t('units.decibels', { value: formatSigned(inputGainDb) });
   // Both hands are on a real guitar, and a locked screen would close the input.
   useScreenAwake(true);
 
   return (
     <>
+      <RecordButton source="live" isWide />
       {!device.isExternal && (
         <Banner testID="feedback-warning" message={t('live.feedbackWarning')} />
       )}
@@ -41,7 +45,12 @@ export default function InputControls({ liveInput, device, monitor, latency }) {
           title={device.name || t('live.microphone')}
           detail={t(device.isExternal ? 'live.externalInput' : 'live.microphone')}
           trailing={
-            <IconButton icon="refresh" label={t('live.detectAgain')} onPress={liveInput.open} />
+            <IconButton
+              icon="refresh"
+              label={t('live.detectAgain')}
+              disabled={isRecording}
+              onPress={liveInput.open}
+            />
           }
         />
         <Row

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, radii, typography } from '../../constants/theme';
+import { StyleSheet, Text } from 'react-native';
+import { colors, typography } from '../../constants/theme';
 import { useEngineState } from '../../contexts/SoundContext';
 import { formatSigned } from '../../utils/format';
 import { clamp } from '../../utils/math';
+import ProgressBar from '../ProgressBar';
 import Row from '../Row';
 
 const FLOOR_DB = -60;
@@ -40,27 +41,14 @@ export default function LevelMeter() {
         </Text>
       }
     >
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.fill,
-            isClipping && styles.clippingFill,
-            { width: `${100 * (1 - levelDb / FLOOR_DB)}%` },
-          ]}
-        />
-      </View>
+      <ProgressBar
+        fraction={1 - levelDb / FLOOR_DB}
+        color={isClipping ? colors.danger : colors.teal}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 10,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.background,
-  },
-  fill: { height: '100%', backgroundColor: colors.teal },
-  clippingFill: { backgroundColor: colors.danger },
   clippingText: { color: colors.dangerText },
 });

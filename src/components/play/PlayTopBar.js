@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_TRANSPOSE } from '../../constants/guitar';
 import { INSTRUMENTS } from '../../constants/instruments';
 import { PLAY_MODES } from '../../constants/options';
+import { useIsRecording } from '../../contexts/RecordingsContext';
 import { usePlaySettings } from '../../contexts/usePlaySettings';
 import { formatSigned } from '../../utils/format';
 import { createRange } from '../../utils/math';
@@ -11,6 +12,7 @@ import BackButton from '../BackButton';
 import Chip from '../Chip';
 import PedalboardButton from '../pedals/PedalboardButton';
 import PickerChip from '../PickerChip';
+import RecordButton from '../recordings/RecordButton';
 import SegmentedControl from '../SegmentedControl';
 import Toolbar from '../Toolbar';
 import { getTuningName } from '../tunings/tuningLabels';
@@ -23,10 +25,18 @@ const listTranspositions = () =>
 export default function PlayTopBar() {
   const { t } = useTranslation();
   const { settings, updateSettings, instrument, tuning } = usePlaySettings();
+  const isRecording = useIsRecording();
   const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
   return (
-    <Toolbar trailing={<PedalboardButton isCompact />}>
+    <Toolbar
+      trailing={
+        <>
+          <PedalboardButton isCompact />
+          <RecordButton source="simulator" />
+        </>
+      }
+    >
       <BackButton isCompact />
       <CatalogPicker
         testID="pick-guitar"
@@ -35,6 +45,7 @@ export default function PlayTopBar() {
         catalogName="guitars"
         columns={[2, 4]}
         hasMenu={false}
+        disabled={isRecording}
         style={styles.guitarChip}
         selectedItem={instrument}
         onSelect={(instrumentId) => updateSettings({ instrumentId })}

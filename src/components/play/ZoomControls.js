@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ZOOM_STEP } from '../../constants/guitar';
 import { useStore } from '../../contexts/useStore';
 import { zoomView } from '../../music/neckGeometry';
+import { formatFactor } from '../../utils/format';
 import Stepper from '../Stepper';
 
-/** formatZoom(1.5) => '1.5×'; formatZoom(1.25) => '1.25×' */
-const formatZoom = (zoom) => `${zoom.toFixed(zoom % 0.5 === ZOOM_STEP ? 2 : 1)}×`;
+/** Between button steps, tenths are enough and change less often. */
+const formatZoom = (zoom) =>
+  formatFactor(zoom % ZOOM_STEP === 0 ? zoom : Math.round(10 * zoom) / 10);
 
 /** Its own component, so that a pinch re-renders only this text. */
 function ZoomText({ viewStore }) {

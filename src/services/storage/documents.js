@@ -9,6 +9,7 @@ import {
   PLAY_MODES,
 } from '../../constants/options';
 import { PEDAL_KINDS, PEDAL_PARAMS } from '../../constants/pedals';
+import { EXPORT_FORMATS, FORMATS_BY_SOURCE } from '../../constants/recordings';
 import { DEFAULT_SCALE_ID, SCALES } from '../../constants/scales';
 import { MAX_STRING_OFFSET, STANDARD_TUNING } from '../../constants/tunings';
 import { NOTE_NAME_STYLES } from '../../music/noteNames';
@@ -53,6 +54,28 @@ const PRESET = v.object({
   updatedAt: TIMESTAMP,
 });
 
+export const RECORDING = v.object({
+  id: v.string(),
+  name: v.string(),
+  source: v.picklist(Object.keys(FORMATS_BY_SOURCE)),
+  createdAt: TIMESTAMP,
+  durationMs: v.number(),
+  audioPath: v.string(),
+  presetSnapshot: PEDALS,
+  instrumentId: defineId(INSTRUMENTS),
+  state: v.picklist(['recording', 'saved', 'failed']),
+});
+
+const EXPORT_JOB = v.object({
+  id: v.string(),
+  recordingId: v.string(),
+  format: v.picklist(Object.keys(EXPORT_FORMATS)),
+  status: v.picklist(['running', 'done', 'error']),
+  progress: defineNumber(0, 1),
+  outputPath: v.nullable(v.string()),
+  error: v.nullable(v.string()),
+});
+
 /** The schema of each stored document, by name. */
 export const DOCUMENT_SCHEMAS = {
   preferences: defineSettings({
@@ -85,4 +108,6 @@ export const DOCUMENT_SCHEMAS = {
   }),
   pedals: PEDALS,
   presets: defineList(PRESET),
+  recordings: defineList(RECORDING),
+  exportJobs: defineList(EXPORT_JOB),
 };

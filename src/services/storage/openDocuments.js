@@ -10,3 +10,9 @@ export async function openDocuments(onSaveError) {
   const loadResults = await Promise.all(entries.map(([, store]) => store.load()));
   return { documents: Object.fromEntries(entries), isReadable: loadResults.every(Boolean) };
 }
+
+/** Clears everything but the license. */
+export function resetUserDocuments(documents) {
+  const stores = Object.values(documents).filter((store) => store !== documents.license);
+  return Promise.all(stores.map((store) => store.reset()));
+}

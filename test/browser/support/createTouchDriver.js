@@ -42,6 +42,8 @@ export async function createTouchDriver(page) {
     async dragFinger(from, to, stepCount) {
       await driver.pressFinger(0, from);
       await driver.moveFingers({ 0: to }, stepCount);
+      // A finger that lifts while moving starts a fling, and Chromium then swallows the next tap.
+      await page.waitForTimeout(100);
       await driver.liftFinger(0);
     },
   };

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { EXPORT_FORMATS, FORMATS_BY_SOURCE } from '../../constants/recordings';
+import { typography } from '../../constants/theme';
+import { formatDuration } from '../../utils/format';
+import Banner from '../Banner';
+import Button from '../Button';
+import Panel from '../Panel';
+import ProgressBar from '../ProgressBar';
+import Row from '../Row';
+import { useExport } from './useExport';
+
+/** The menu opens in place: iOS cannot present its share sheet while a modal is closing. */
+export default function ExportPanel({ recording }) {
+  const { t } = useTranslation();
+  const { runningFormat, progress, failedFormat, startExport, cancelExport } = useExport(recording);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function renderOption([format, { label }]) {
+    const isAvailable = FORMATS_BY_SOURCE[recording.source].includes(format);
+    return (
+      <Row
+        key={format}
+        testID={`option-${format}`}
+        title={label}
+        detail={t(isAvailable ? `export.details.${format}` : 'export.simulatorOnly')}
+        disabled={!isAvailable}
+        onPress={() => {
+          setIsMenuOpen(false);
+          startExport(format);
+        }}
+      />
+    );
+  }
+
+  if (runningFormat) {
+    const { percent, secondsLeft } = progress;
+    return (
+      <Panel>
+        <Row
+          testID="export-progress"
+          title={t('export.running', { format: EXPORT_FORMATS[runningFormat].label })}
+          detail={
+            secondsLeft === null
+              ? t('export.starting')
+              : t('export.timeLeft', { time: formatDuration(1000 * secondsLeft) })
+          }
+          trailing={<Text style={typography.value}>{t('units.percent', { value: percent })}</Text>}
+        >
+          <ProgressBar fraction={percent / 100} />
+        </Row>
+        <Button
+          testID="cancel-export"
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={cancelExport}
+        />
+      </Panel>
+    );
+  }
+
+  return (
+    <>
+      {failedFormat && (
+        <Banner
+          tone="error"
+          message={t('export.failed', { format: EXPORT_FORMATS[failedFormat].label })}
+          action={<Button label={t('common.retry')} onPress={() => startExport(failedFormat)} />}
+        />
+      )}
+      <Button
+        testID="export"
+        icon="share-outline"
+        label={t('export.title')}
+        aria-expanded={isMenuOpen}
+        onPress={() => setIsMenuOpen(!isMenuOpen)}
+      />
+      {isMenuOpen && <Panel>{Object.entries(EXPORT_FORMATS).map(renderOption)}</Panel>}
+    </>
+  );
+}
