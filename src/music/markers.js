@@ -7,7 +7,7 @@ import { getFretRange, getMidi, getPitchClass, isSameCell } from './notes';
  * @typedef {object} Marker
  * @property {number} string
  * @property {number} fret
- * @property {'root' | 'note' | 'muted'} kind
+ * @property {'root' | 'note' | 'cue' | 'muted'} kind
  * @property {string} [label]
  * @property {boolean} [isDimmed]
  */

@@ -23,8 +23,11 @@ const LINKING = {
     // A screen opened by a link gets the tabs below it, so Back always leads somewhere.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Recordings: 'recordings', Settings: 'settings' } },
+      Tabs: {
+        screens: { Home: '', Lessons: 'lessons', Recordings: 'recordings', Settings: 'settings' },
+      },
       Play: 'play',
+      Lesson: 'lessons/:id',
       LiveInput: 'live',
       Recording: 'recordings/:id',
     },
@@ -64,6 +67,11 @@ export default function RootNavigator({ startsAtHome }) {
         <Stack.Screen
           name="Recording"
           getComponent={() => require('../screens/RecordingScreen').default}
+        />
+        <Stack.Screen
+          name="Lesson"
+          options={NECK_OPTIONS}
+          getComponent={() => require('../screens/LessonScreen').default}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,7 @@ import HomeScreen from '../screens/HomeScreen';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
-const TAB_ICONS = { Home: 'home', Recordings: 'albums', Settings: 'settings' };
+const TAB_ICONS = { Home: 'home', Lessons: 'school', Recordings: 'albums', Settings: 'settings' };
 
 export default function TabNavigator() {
   const { t } = useTranslation();
@@ -27,6 +27,7 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Lessons" getComponent={() => require('../screens/LessonsScreen').default} />
       <Tab.Screen
         name="Recordings"
         getComponent={() => require('../screens/RecordingsScreen').default}

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import PlayCard from '../components/home/PlayCard';
 import Tile from '../components/home/Tile';
 import Screen from '../components/Screen';
+import { LESSONS } from '../constants/lessons';
 import { colors, spacing } from '../constants/theme';
 import { useRecordings } from '../contexts/RecordingsContext';
+import { useLessonProgress } from '../contexts/useLessonProgress';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { completedCount } = useLessonProgress();
   const recordingCount = useRecordings().recordings.length;
 
   return (
@@ -16,6 +19,12 @@ export default function HomeScreen({ navigation }) {
       <Screen title={t('common.appName')} subtitle={t('home.tagline')}>
         <PlayCard onPress={() => navigation.navigate('Play')} />
         <View style={styles.tiles}>
+          <Tile
+            routeName="Lessons"
+            icon="school"
+            color={colors.lavender}
+            status={t('lessons.progress', { completedCount, total: LESSONS.length })}
+          />
           <Tile
             routeName="LiveInput"
             icon="mic"

@@ -39,7 +39,7 @@ function describeMarker(marker, t) {
   if (!marker || marker.kind === 'muted') return null;
   if (marker.finger === 0) return t('play.cellOpenInChord');
   if (marker.finger > 0) return t('play.cellFinger', { finger: marker.finger });
-  return t(marker.kind === 'root' ? 'play.cellRoot' : 'play.cellInScale');
+  return t(`play.markerKinds.${marker.kind}`);
 }
 
 function renderCells({ view, setup, namer, markers, onPlayCell }, t) {

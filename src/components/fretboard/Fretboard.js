@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { guitarFinishes, spacing } from '../../constants/theme';
 import { useSound } from '../../contexts/SoundContext';
 import Instrument from './Instrument';
-import { MAX_FRETBOARD_HEIGHT } from './layout';
+import { MAX_FRETBOARD_HEIGHT, MIN_FRETBOARD_HEIGHT } from './layout';
 import SoundStatus from './SoundStatus';
 import { useNeckController } from './useNeckController';
 
@@ -21,6 +21,7 @@ export default function Fretboard({
   display,
   leftHanded,
   letRing,
+  hasStrip = true,
   isViewLocked,
   onTouchNote,
   onZoomChange,
@@ -57,6 +58,7 @@ export default function Fretboard({
           guitar={guitar}
           finish={guitarFinishes[instrument.type]}
           leftHanded={leftHanded}
+          hasStrip={hasStrip}
           setup={setup}
           display={display}
           onZoomChange={onZoomChange}
@@ -71,7 +73,7 @@ export default function Fretboard({
 }
 
 const styles = StyleSheet.create({
-  fretboard: { flex: 1, maxHeight: MAX_FRETBOARD_HEIGHT },
+  fretboard: { flex: 1, minHeight: MIN_FRETBOARD_HEIGHT, maxHeight: MAX_FRETBOARD_HEIGHT },
   overlay: {
     position: 'absolute',
     inset: 0,

@@ -23,12 +23,13 @@ export default function Instrument({
   guitar,
   finish,
   leftHanded,
+  hasStrip,
   setup,
   display,
   onZoomChange,
 }) {
   const { namer, markers, barres, chord } = display;
-  const layout = computeLayout(size, { hasStrumZone: Boolean(chord), leftHanded });
+  const layout = computeLayout(size, { hasStrumZone: Boolean(chord), hasStrip, leftHanded });
   const {
     neckLeft: left,
     neckWidth: width,
@@ -97,15 +98,17 @@ export default function Instrument({
         testID="neck-strip"
         style={[styles.band, { left, top: height, width, height: bandHeight }]}
       >
-        <NeckStrip
-          viewStore={viewStore}
-          settledView={settledView}
-          positions={positions}
-          width={width}
-          height={bandHeight - NUMBER_ROW_HEIGHT - STRIP_MARGIN}
-          leftHanded={leftHanded}
-          finish={finish}
-        />
+        {hasStrip && (
+          <NeckStrip
+            viewStore={viewStore}
+            settledView={settledView}
+            positions={positions}
+            width={width}
+            height={bandHeight - NUMBER_ROW_HEIGHT - STRIP_MARGIN}
+            leftHanded={leftHanded}
+            finish={finish}
+          />
+        )}
       </View>
       {chord && (
         <ChordLegend

@@ -6,14 +6,17 @@ import { clamp } from '../../utils/math';
 export const NUMBER_ROW_HEIGHT = 17;
 const BAND_HEIGHT = 40;
 const MIN_BAND_HEIGHT = 32;
-const MIN_ROW_HEIGHT = 40;
-const MAX_ROW_HEIGHT = 76;
-export const MAX_FRETBOARD_HEIGHT = STRING_COUNT * MAX_ROW_HEIGHT + BAND_HEIGHT;
+const MIN_NECK_HEIGHT = STRING_COUNT * 40;
+const MAX_NECK_HEIGHT = STRING_COUNT * 76;
+export const MIN_FRETBOARD_HEIGHT = MIN_NECK_HEIGHT + NUMBER_ROW_HEIGHT;
+export const MAX_FRETBOARD_HEIGHT = MAX_NECK_HEIGHT + BAND_HEIGHT;
 
 /** Divides the available size. On a short screen the band gives way before the strings do. */
-export function computeLayout({ width, height }, { hasStrumZone, leftHanded }) {
+export function computeLayout({ width, height }, { hasStrumZone, hasStrip, leftHanded }) {
   const strumZoneWidth = hasStrumZone ? Math.round(clamp(width * 0.19, 92, 220)) : 0;
-  const bandHeight = clamp(height - STRING_COUNT * MIN_ROW_HEIGHT, MIN_BAND_HEIGHT, BAND_HEIGHT);
+  const bandHeight = hasStrip
+    ? clamp(height - MIN_NECK_HEIGHT, MIN_BAND_HEIGHT, BAND_HEIGHT)
+    : NUMBER_ROW_HEIGHT;
   return {
     strumZoneWidth,
     bandHeight,

@@ -108,6 +108,14 @@ export const DOCUMENT_SCHEMAS = {
   }),
   pedals: PEDALS,
   presets: defineList(PRESET),
+  lessonProgress: defineList(
+    v.object({
+      lessonId: v.string(),
+      bestScore: defineInteger(0, 100),
+      completed: v.boolean(),
+      updatedAt: TIMESTAMP,
+    })
+  ),
   recordings: defineList(RECORDING),
   exportJobs: defineList(EXPORT_JOB),
 };
