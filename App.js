@@ -6,6 +6,7 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import StateMessage from './src/components/StateMessage';
 import ToastHost from './src/components/ToastHost';
 import { colors } from './src/constants/theme';
+import { LicenseProvider } from './src/contexts/LicenseContext';
 import { RecordingsProvider } from './src/contexts/RecordingsContext';
 import { SoundProvider } from './src/contexts/SoundContext';
 import { StorageProvider } from './src/contexts/StorageContext';
@@ -19,11 +20,13 @@ export default function App({ adapters }) {
   const renderContent = (hasRestarted) => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StorageProvider fallback={<StateMessage title={t('common.loading')} />}>
-        <SoundProvider audioEngine={adapters.audioEngine}>
-          <RecordingsProvider encoder={adapters.encoder}>
-            <RootNavigator startsAtHome={hasRestarted} />
-          </RecordingsProvider>
-        </SoundProvider>
+        <LicenseProvider billing={adapters.billing} tokenStore={adapters.tokenStore}>
+          <SoundProvider audioEngine={adapters.audioEngine}>
+            <RecordingsProvider encoder={adapters.encoder}>
+              <RootNavigator adSlot={adapters.adSlot} startsAtHome={hasRestarted} />
+            </RecordingsProvider>
+          </SoundProvider>
+        </LicenseProvider>
       </StorageProvider>
       <ToastHost />
     </SafeAreaProvider>

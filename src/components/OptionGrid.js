@@ -4,12 +4,10 @@ import { colors, radii, sizes, spacing, surfaces, typography } from '../constant
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-// Details are lists such as '1 ♭3 5', which run together with ordinary spaces.
-const EN_SPACE = '\u2002';
 const WIDE_LAYOUT_MIN_WIDTH = 560;
 
 /**
- * `options` are { id, label, detail?, isLocked? }. `columns` is the column count for a
+ * `options` are { id, label, detail?, isLocked?, disabled? }. `columns` is the column count for a
  * [narrow, wide] window.
  */
 export default function OptionGrid({ options, selectedId, onSelect, columns = [2, 3] }) {
@@ -20,7 +18,7 @@ export default function OptionGrid({ options, selectedId, onSelect, columns = [2
   return (
     <View style={styles.grid}>
       {options.map((option) => {
-        const { id, label, detail, isLocked } = option;
+        const { id, label, detail, isLocked, disabled } = option;
         const isSelected = id === selectedId;
         const states = [isSelected && t('common.selected'), isLocked && t('common.locked')];
         return (
@@ -28,6 +26,7 @@ export default function OptionGrid({ options, selectedId, onSelect, columns = [2
             <Touchable
               testID={`option-${id}`}
               aria-label={[label, detail, ...states].filter(Boolean).join(', ')}
+              disabled={disabled}
               onPress={() => onSelect(option)}
               style={[styles.option, isSelected && surfaces.selected]}
             >
@@ -36,7 +35,7 @@ export default function OptionGrid({ options, selectedId, onSelect, columns = [2
                 {isLocked && <Icon name="lock-closed" size={14} color={colors.amber} />}
                 <Text style={[styles.label, isSelected && styles.selectedLabel]}>{label}</Text>
               </View>
-              {detail && <Text style={styles.detail}>{detail.replaceAll(' ', EN_SPACE)}</Text>}
+              {detail && <Text style={styles.detail}>{detail}</Text>}
             </Touchable>
           </View>
         );

@@ -37,13 +37,13 @@ export default function ValueSlider({
     >
       <View aria-hidden>
         <Slider
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          // The library reads a value of 0 as the minimum, so the range is shifted to start at 0.
+          value={value - min}
+          maximumValue={max - min}
           step={step}
           disabled={disabled}
           tapToSeek
-          onValueChange={onChange}
+          onValueChange={(offset) => onChange(min + offset)}
           minimumTrackTintColor={colors.amber}
           maximumTrackTintColor={colors.track}
           thumbTintColor={colors.amber}

@@ -47,8 +47,8 @@ export const typography = {
 
 /** Text in the fixed-height bars around the neck grows with the system setting only this far. */
 export const COMPACT_FONT_SCALE = 1.3;
-/** SVG text does not inherit the system font in a browser. */
-export const SVG_FONT_FAMILY = Platform.select({
+/** In a browser, SVG text and tab labels do not get the font of other text by themselves. */
+export const SYSTEM_FONT_FAMILY = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 });
 

@@ -1,8 +1,13 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../constants/theme';
 import TabNavigator from './TabNavigator';
+import { useAdsBetweenScreens } from './useAdsBetweenScreens';
 
 const Stack = createStackNavigator();
 
@@ -30,6 +35,7 @@ const LINKING = {
       Lesson: 'lessons/:id',
       LiveInput: 'live',
       Recording: 'recordings/:id',
+      Vip: 'vip',
     },
   },
 };
@@ -40,14 +46,18 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // A slide along a string must not swipe back, and the rotation is transition enough.
 const NECK_OPTIONS = { gestureEnabled: false, animation: 'none' };
 
-export default function RootNavigator({ startsAtHome }) {
+export default function RootNavigator({ adSlot, startsAtHome }) {
   const { t } = useTranslation();
+  const navigationRef = useNavigationContainerRef();
+  const offerAd = useAdsBetweenScreens(adSlot, navigationRef);
   const formatTitle = (options, route) =>
     `${t(`screens.${route?.name ?? 'Home'}`)} · ${t('common.appName')}`;
 
   // getComponent keeps each screen's modules out of the launch.
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onStateChange={offerAd}
       theme={THEME}
       linking={LINKING}
       initialState={startsAtHome ? HOME_STATE : undefined}
@@ -73,6 +83,7 @@ export default function RootNavigator({ startsAtHome }) {
           options={NECK_OPTIONS}
           getComponent={() => require('../screens/LessonScreen').default}
         />
+        <Stack.Screen name="Vip" getComponent={() => require('../screens/VipScreen').default} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
-import { colors } from '../constants/theme';
+import { colors, SYSTEM_FONT_FAMILY } from '../constants/theme';
 import HomeScreen from '../screens/HomeScreen';
 
 const Tab = createBottomTabNavigator();
@@ -18,7 +18,7 @@ export default function TabNavigator() {
     title: t(`screens.${route.name}`),
     tabBarInactiveTintColor: colors.textMuted,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
+    tabBarLabelStyle: { fontFamily: SYSTEM_FONT_FAMILY, fontSize: 11, lineHeight: 15 },
     tabBarIcon: ({ focused, color }) => (
       <Icon name={`${TAB_ICONS[route.name]}${focused ? '' : '-outline'}`} size={22} color={color} />
     ),

@@ -1,22 +1,36 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Chip from '../components/Chip';
 import PlayCard from '../components/home/PlayCard';
 import Tile from '../components/home/Tile';
 import Screen from '../components/Screen';
 import { LESSONS } from '../constants/lessons';
-import { colors, spacing } from '../constants/theme';
+import { colors, sizes, spacing } from '../constants/theme';
+import { useLicense } from '../contexts/LicenseContext';
 import { useRecordings } from '../contexts/RecordingsContext';
 import { useLessonProgress } from '../contexts/useLessonProgress';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { isVip } = useLicense();
   const { completedCount } = useLessonProgress();
   const recordingCount = useRecordings().recordings.length;
 
+  const vipChip = (
+    <Chip
+      testID="open-vip"
+      isActive
+      icon={isVip ? 'star' : 'star-outline'}
+      label={t(isVip ? 'screens.Vip' : 'home.goVip')}
+      onPress={() => navigation.navigate('Vip')}
+      style={styles.vipChip}
+    />
+  );
+
   return (
     <LinearGradient colors={colors.homeGradient} style={styles.background}>
-      <Screen title={t('common.appName')} subtitle={t('home.tagline')}>
+      <Screen title={t('common.appName')} subtitle={t('home.tagline')} action={vipChip}>
         <PlayCard onPress={() => navigation.navigate('Play')} />
         <View style={styles.tiles}>
           <Tile
@@ -55,5 +69,6 @@ export default function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   background: { flex: 1 },
+  vipChip: { height: sizes.target, paddingHorizontal: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

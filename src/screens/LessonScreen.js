@@ -1,12 +1,21 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import LessonPlayer from '../components/lessons/LessonPlayer';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
 import { LESSONS } from '../constants/lessons';
+import { useLicense } from '../contexts/LicenseContext';
 
-export default function LessonScreen({ route }) {
+export default function LessonScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { isLocked } = useLicense();
   const lesson = LESSONS.find(({ id }) => id === route.params.id);
+  const needsVip = lesson !== undefined && isLocked(lesson);
+
+  // The gate is here, so that it holds for a link as well as for the list.
+  useEffect(() => {
+    if (needsVip) navigation.replace('Vip');
+  }, [needsVip, navigation]);
 
   if (!lesson) {
     return (
@@ -19,5 +28,5 @@ export default function LessonScreen({ route }) {
       </Screen>
     );
   }
-  return <LessonPlayer key={lesson.id} lesson={lesson} />;
+  return needsVip ? null : <LessonPlayer key={lesson.id} lesson={lesson} />;
 }

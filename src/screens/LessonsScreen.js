@@ -3,10 +3,12 @@ import LessonRow from '../components/lessons/LessonRow';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
 import { LESSON_STYLES, LESSONS } from '../constants/lessons';
+import { useLicense } from '../contexts/LicenseContext';
 import { useLessonProgress } from '../contexts/useLessonProgress';
 
 export default function LessonsScreen({ navigation }) {
   const { t } = useTranslation();
+  const { isLocked } = useLicense();
   const { completedCount, findProgress } = useLessonProgress();
 
   const renderLesson = (lesson) => (
@@ -14,6 +16,7 @@ export default function LessonsScreen({ navigation }) {
       key={lesson.id}
       lesson={lesson}
       progress={findProgress(lesson.id)}
+      isLocked={isLocked(lesson)}
       onPress={() => navigation.navigate('Lesson', { id: lesson.id })}
     />
   );

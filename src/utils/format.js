@@ -12,3 +12,6 @@ export function formatDuration(ms) {
 
 /** formatFactor(1.5) => '1.5×'; formatFactor(1.25) => '1.25×' */
 export const formatFactor = (factor) => `${factor.toFixed(2).replace(/0$/, '')}×`;
+
+/** Joins note names or degrees with en spaces, since they run together with ordinary ones. */
+export const formatSymbolList = (symbols) => symbols.join('\u2002');

@@ -5,8 +5,7 @@ import SlidingView from './SlidingView';
 
 const PEARL = { direction: 'diagonal', colors: neckColors.pearl };
 
-export default function Inlay({ positions, fret, height }) {
-  const radius = Math.round(height / 48);
+export default function Inlay({ positions, fret, height, radius }) {
   const heightFractions = fret === 12 ? [1 / 3, 2 / 3] : [1 / 2];
   return (
     <SlidingView positions={positions} track="centers" index={fret} width={2 * radius}>

@@ -6,6 +6,7 @@ import Wood from './Wood';
 
 /** Everything under the strings. */
 function Neck({ positions, width, height, leftHanded, finish }) {
+  const inlayRadius = Math.round(Math.min(height / 46, width / 80));
   return (
     <>
       <Wood
@@ -16,7 +17,7 @@ function Neck({ positions, width, height, leftHanded, finish }) {
         finish={finish}
       />
       {INLAY_FRETS.map((fret) => (
-        <Inlay key={fret} positions={positions} fret={fret} height={height} />
+        <Inlay radius={inlayRadius} key={fret} positions={positions} fret={fret} height={height} />
       ))}
       {FRETS.map((fret) => (
         <FretWire key={fret} positions={positions} fret={fret} height={height} />

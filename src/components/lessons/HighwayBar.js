@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, G, Path, Text } from 'react-native-svg';
-import { colors, SVG_FONT_FAMILY } from '../../constants/theme';
+import { colors, SYSTEM_FONT_FAMILY } from '../../constants/theme';
 import { useStore } from '../../contexts/useStore';
 import Drawing from '../fretboard/Drawing';
 import { BAR_MARGIN, getLaneY, getNoteRadius } from './highwayLayout';
@@ -36,7 +36,7 @@ function HighwayBar({ runnerState, notes, firstNoteIndex, chordSymbol, left, wid
           <Text
             y={radius * 0.52}
             fill={colors.textOnLight}
-            fontFamily={SVG_FONT_FAMILY}
+            fontFamily={SYSTEM_FONT_FAMILY}
             fontSize={radius * (fret > 9 ? 1.25 : 1.5)}
             fontWeight="700"
             textAnchor="middle"
@@ -60,7 +60,7 @@ function HighwayBar({ runnerState, notes, firstNoteIndex, chordSymbol, left, wid
           x={BAR_MARGIN + radius + 3}
           y={14}
           fill={colors.text}
-          fontFamily={SVG_FONT_FAMILY}
+          fontFamily={SYSTEM_FONT_FAMILY}
           fontSize={13}
           fontWeight="700"
         >

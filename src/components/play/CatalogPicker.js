@@ -1,5 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLicense } from '../../contexts/LicenseContext';
+import { getById } from '../../utils/collections';
+import { formatSymbolList } from '../../utils/format';
 import PickerChip from '../PickerChip';
 
 /** Picks a guitar, scale or chord type. `catalogName` is the locale section with the item names. */
@@ -11,6 +15,8 @@ export default function CatalogPicker({
   ...chipProps
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLocked } = useLicense();
   // Most chord types have no name but their suffix, which is the same in every language.
   const getItemName = (item) => t(`${catalogName}.${item.id}`, { defaultValue: item.suffix });
 
@@ -18,8 +24,14 @@ export default function CatalogPicker({
     catalog.map((item) => ({
       id: item.id,
       label: getItemName(item),
-      detail: item.degrees?.map((degree) => degree.label).join(' '),
+      detail: item.degrees && formatSymbolList(item.degrees.map((degree) => degree.label)),
+      isLocked: isLocked(item),
     }));
+
+  function selectItem(id) {
+    if (isLocked(getById(catalog, id))) navigation.navigate('Vip');
+    else onSelect(id);
+  }
 
   return (
     <PickerChip
@@ -27,7 +39,7 @@ export default function CatalogPicker({
       label={getItemName(selectedItem)}
       listOptions={listOptions}
       selectedId={selectedItem.id}
-      onSelect={onSelect}
+      onSelect={selectItem}
       style={styles.chip}
       {...chipProps}
     />

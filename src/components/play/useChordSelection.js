@@ -1,7 +1,10 @@
 import { useEffect, useRef } from 'react';
+import { CHORD_TYPES } from '../../constants/chordTypes';
+import { useLicense } from '../../contexts/LicenseContext';
 import { useSound } from '../../contexts/SoundContext';
 import { usePlaySettings } from '../../contexts/usePlaySettings';
 import { addRecentChord, isSameChord } from '../../music/chords/recentChords';
+import { getById } from '../../utils/collections';
 
 /**
  * Changes the chord and keeps the list of recent ones. Going from G to Am takes two picks and
@@ -10,8 +13,12 @@ import { addRecentChord, isSameChord } from '../../music/chords/recentChords';
 export function useChordSelection() {
   const { guitar } = useSound();
   const { settings, updateSettings, chordType } = usePlaySettings();
+  const { isLocked } = useLicense();
   const currentChord = { root: settings.root, chordTypeId: chordType.id };
-  const recentChords = addRecentChord(settings.recentChords, currentChord);
+  const unlockedChords = settings.recentChords.filter(
+    (chord) => !isLocked(getById(CHORD_TYPES, chord.chordTypeId))
+  );
+  const recentChords = addRecentChord(unlockedChords, currentChord);
   /** After a first pick: the field that it changed, and the list before it. */
   const firstPickRef = useRef(null);
 

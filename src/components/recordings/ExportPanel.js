@@ -6,6 +6,7 @@ import { typography } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
 import Banner from '../Banner';
 import Button from '../Button';
+import OptionGrid from '../OptionGrid';
 import Panel from '../Panel';
 import ProgressBar from '../ProgressBar';
 import Row from '../Row';
@@ -17,21 +18,15 @@ export default function ExportPanel({ recording }) {
   const { runningFormat, progress, failedFormat, startExport, cancelExport } = useExport(recording);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function renderOption([format, { label }]) {
-    const isAvailable = FORMATS_BY_SOURCE[recording.source].includes(format);
-    return (
-      <Row
-        key={format}
-        testID={`option-${format}`}
-        title={label}
-        detail={t(isAvailable ? `export.details.${format}` : 'export.simulatorOnly')}
-        disabled={!isAvailable}
-        onPress={() => {
-          setIsMenuOpen(false);
-          startExport(format);
-        }}
-      />
-    );
+  const options = Object.entries(EXPORT_FORMATS).map(([id, { label }]) => {
+    const isAvailable = FORMATS_BY_SOURCE[recording.source].includes(id);
+    const detail = t(isAvailable ? `export.details.${id}` : 'export.simulatorOnly');
+    return { id, label, detail, disabled: !isAvailable };
+  });
+
+  function selectFormat(option) {
+    setIsMenuOpen(false);
+    startExport(option.id);
   }
 
   if (runningFormat) {
@@ -76,7 +71,7 @@ export default function ExportPanel({ recording }) {
         aria-expanded={isMenuOpen}
         onPress={() => setIsMenuOpen(!isMenuOpen)}
       />
-      {isMenuOpen && <Panel>{Object.entries(EXPORT_FORMATS).map(renderOption)}</Panel>}
+      {isMenuOpen && <OptionGrid options={options} columns={[3, 3]} onSelect={selectFormat} />}
     </>
   );
 }

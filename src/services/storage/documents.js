@@ -116,6 +116,11 @@ export const DOCUMENT_SCHEMAS = {
       updatedAt: TIMESTAMP,
     })
   ),
+  license: defineSettings({
+    vip: [v.boolean(), false],
+    productId: [v.nullable(v.string()), null],
+    verifiedAt: [v.nullable(TIMESTAMP), null],
+  }),
   recordings: defineList(RECORDING),
   exportJobs: defineList(EXPORT_JOB),
 };

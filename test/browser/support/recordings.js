@@ -88,7 +88,7 @@ export async function stopTake(page) {
 }
 
 export async function downloadExport(page, format, onStarted) {
-  const downloading = page.waitForEvent('download', { timeout: 0 });
+  const downloading = page.waitForEvent('download', { timeout: 60_000 });
   await page.getByTestId('export').tap();
   await page.getByTestId(`option-${format}`).tap();
   await onStarted?.();

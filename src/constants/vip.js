@@ -1,0 +1,1 @@
+export const VIP_PRODUCT_ID = 'amberfret.vip';
