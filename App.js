@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import StateMessage from './src/components/StateMessage';
-import ToastHost from './src/components/ToastHost';
 import { colors } from './src/constants/theme';
 import { LicenseProvider } from './src/contexts/LicenseContext';
 import { RecordingsProvider } from './src/contexts/RecordingsContext';
@@ -28,7 +27,6 @@ export default function App({ adapters }) {
           </SoundProvider>
         </LicenseProvider>
       </StorageProvider>
-      <ToastHost />
     </SafeAreaProvider>
   );
 

@@ -52,8 +52,11 @@ export const SYSTEM_FONT_FAMILY = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 });
 
-/** Lets a browser move a view without repainting it, as phones always do. */
-export const COMPOSITED_LAYER = Platform.select({ web: { willChange: 'transform' } });
+/** Lets a browser move and fade a view without repainting it, as phones always do. */
+export const COMPOSITED_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } });
+
+/** Keeps a browser from laying out the whole screen when the content of a fixed-size view changes. */
+export const CONTAINED_LAYOUT = Platform.select({ web: { contain: 'strict' } });
 
 export const surfaces = {
   glass: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.glassBorder },

@@ -10,7 +10,7 @@ import {
 import { startAudio } from '../services/sound/startAudio';
 import { useDocuments } from './StorageContext';
 import { useAppStateEffect } from './useAppStateEffect';
-import { usePlaySettings } from './usePlaySettings';
+import { useInstrument } from './usePlaySettings';
 import { useStore } from './useStore';
 
 const SoundContext = createContext(null);
@@ -18,7 +18,7 @@ const SoundContext = createContext(null);
 export function SoundProvider({ audioEngine, children }) {
   const { audioSettings, pedals } = useDocuments();
   const bufferFrames = useStore(audioSettings, (settings) => settings.bufferFrames);
-  const { instrument } = usePlaySettings();
+  const instrument = useInstrument();
   const [audio, setAudio] = useState(null);
   const [restartCount, restartEngine] = useReducer((count) => count + 1, 0);
 

@@ -1,35 +1,34 @@
+// One hook per setting, so that a new root re-renders the neck and not Home or the top bar.
 import { useMemo } from 'react';
 import { CHORD_TYPES, DEFAULT_CHORD_TYPE_ID } from '../constants/chordTypes';
 import { DEFAULT_INSTRUMENT_ID, INSTRUMENTS } from '../constants/instruments';
 import { DEFAULT_SCALE_ID, SCALES } from '../constants/scales';
 import { getById } from '../utils/collections';
 import { useLicense } from './LicenseContext';
-import { useSettingsDocument } from './StorageContext';
+import { useDocuments } from './StorageContext';
+import { useStore } from './useStore';
 import { useTunings } from './useTunings';
 
-/** The stored play settings, with their ids resolved to catalog items. */
-export function usePlaySettings() {
-  const [settings, updateSettings] = useSettingsDocument('playSettings');
-  const { tuning } = useTunings();
+export const usePlaySetting = (name) =>
+  useStore(useDocuments().playSettings, (settings) => settings[name]);
+
+export const useUpdatePlaySettings = () => useDocuments().playSettings.updateFields;
+
+/** A locked choice stays stored, and applies again if the license returns. */
+function useUnlockedItem(catalog, settingName, freeId) {
   const { isLocked } = useLicense();
-  const setup = useMemo(
-    () => ({ openNotes: tuning.openNotes, transpose: settings.transpose }),
-    [tuning, settings.transpose]
-  );
+  const item = getById(catalog, usePlaySetting(settingName));
+  return isLocked(item) ? getById(catalog, freeId) : item;
+}
 
-  /** The stored choice stays, and applies again if the license returns. */
-  function getUnlockedItem(catalog, id, freeId) {
-    const item = getById(catalog, id);
-    return isLocked(item) ? getById(catalog, freeId) : item;
-  }
+export const useInstrument = () =>
+  useUnlockedItem(INSTRUMENTS, 'instrumentId', DEFAULT_INSTRUMENT_ID);
+export const useScale = () => useUnlockedItem(SCALES, 'scaleId', DEFAULT_SCALE_ID);
+export const useChordType = () =>
+  useUnlockedItem(CHORD_TYPES, 'chordTypeId', DEFAULT_CHORD_TYPE_ID);
 
-  return {
-    settings,
-    updateSettings,
-    tuning,
-    setup,
-    instrument: getUnlockedItem(INSTRUMENTS, settings.instrumentId, DEFAULT_INSTRUMENT_ID),
-    scale: getUnlockedItem(SCALES, settings.scaleId, DEFAULT_SCALE_ID),
-    chordType: getUnlockedItem(CHORD_TYPES, settings.chordTypeId, DEFAULT_CHORD_TYPE_ID),
-  };
+export function useSetup() {
+  const { openNotes } = useTunings().tuning;
+  const transpose = usePlaySetting('transpose');
+  return useMemo(() => ({ openNotes, transpose }), [openNotes, transpose]);
 }

@@ -6,6 +6,8 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../constants/theme';
+import { DeferredProvider } from './DeferredContext';
+import DeferredScreen from './DeferredScreen';
 import TabNavigator from './TabNavigator';
 import { useAdsBetweenScreens } from './useAdsBetweenScreens';
 
@@ -53,7 +55,6 @@ export default function RootNavigator({ adSlot, startsAtHome }) {
   const formatTitle = (options, route) =>
     `${t(`screens.${route?.name ?? 'Home'}`)} · ${t('common.appName')}`;
 
-  // getComponent keeps each screen's modules out of the launch.
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -63,28 +64,16 @@ export default function RootNavigator({ adSlot, startsAtHome }) {
       initialState={startsAtHome ? HOME_STATE : undefined}
       documentTitle={{ formatter: formatTitle }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="Play"
-          options={NECK_OPTIONS}
-          getComponent={() => require('../screens/PlayScreen').default}
-        />
-        <Stack.Screen
-          name="LiveInput"
-          getComponent={() => require('../screens/LiveInputScreen').default}
-        />
-        <Stack.Screen
-          name="Recording"
-          getComponent={() => require('../screens/RecordingScreen').default}
-        />
-        <Stack.Screen
-          name="Lesson"
-          options={NECK_OPTIONS}
-          getComponent={() => require('../screens/LessonScreen').default}
-        />
-        <Stack.Screen name="Vip" getComponent={() => require('../screens/VipScreen').default} />
-      </Stack.Navigator>
+      <DeferredProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Play" options={NECK_OPTIONS} component={DeferredScreen} />
+          <Stack.Screen name="LiveInput" component={DeferredScreen} />
+          <Stack.Screen name="Recording" component={DeferredScreen} />
+          <Stack.Screen name="Lesson" options={NECK_OPTIONS} component={DeferredScreen} />
+          <Stack.Screen name="Vip" component={DeferredScreen} />
+        </Stack.Navigator>
+      </DeferredProvider>
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { colors, SYSTEM_FONT_FAMILY } from '../constants/theme';
 import HomeScreen from '../screens/HomeScreen';
+import DeferredScreen from './DeferredScreen';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
@@ -27,15 +28,9 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Lessons" getComponent={() => require('../screens/LessonsScreen').default} />
-      <Tab.Screen
-        name="Recordings"
-        getComponent={() => require('../screens/RecordingsScreen').default}
-      />
-      <Tab.Screen
-        name="Settings"
-        getComponent={() => require('../screens/SettingsScreen').default}
-      />
+      <Tab.Screen name="Lessons" component={DeferredScreen} />
+      <Tab.Screen name="Recordings" component={DeferredScreen} />
+      <Tab.Screen name="Settings" component={DeferredScreen} />
     </Tab.Navigator>
   );
 }

@@ -13,26 +13,34 @@ import { useChordMode } from '../components/play/useChordMode';
 import { useScaleMode } from '../components/play/useScaleMode';
 import ZoomControls from '../components/play/ZoomControls';
 import Toolbar from '../components/Toolbar';
-import { usePlaySettings } from '../contexts/usePlaySettings';
+import {
+  useInstrument,
+  usePlaySetting,
+  useSetup,
+  useUpdatePlaySettings,
+} from '../contexts/usePlaySettings';
 import { useNoteNameStyle } from '../contexts/usePreferences';
 import { createNoteNamer } from '../music/noteNames';
 import { DEFAULT_NAMES } from '../music/spelling';
 
 export default function PlayScreen() {
   const { t } = useTranslation();
-  const playSettings = usePlaySettings();
-  const { settings, updateSettings, instrument, setup } = playSettings;
-  const { mode } = settings;
+  const mode = usePlaySetting('mode');
+  const leftHanded = usePlaySetting('leftHanded');
+  const letRing = usePlaySetting('letRing');
+  const instrument = useInstrument();
+  const setup = useSetup();
+  const updateSettings = useUpdatePlaySettings();
   const noteNameStyle = useNoteNameStyle();
-  const viewStore = useNeckView(settings.zoom);
+  const viewStore = useNeckView(usePlaySetting('zoom'));
   const saveZoom = useCallback((zoom) => updateSettings({ zoom }), [updateSettings]);
 
   const soloDisplay = useMemo(
     () => ({ namer: createNoteNamer(DEFAULT_NAMES, noteNameStyle), markers: [], barres: [] }),
     [noteNameStyle]
   );
-  const scaleMode = useScaleMode(playSettings, noteNameStyle, viewStore);
-  const chordMode = useChordMode(playSettings, noteNameStyle, viewStore);
+  const scaleMode = useScaleMode({ mode, setup, noteNameStyle, viewStore });
+  const chordMode = useChordMode({ mode, setup, noteNameStyle, viewStore });
   const display = { solo: soloDisplay, scales: scaleMode.display, chords: chordMode.display }[mode];
 
   return (
@@ -43,8 +51,8 @@ export default function PlayScreen() {
         instrument={instrument}
         setup={setup}
         display={display}
-        leftHanded={settings.leftHanded}
-        letRing={settings.letRing || mode === 'chords'}
+        leftHanded={leftHanded}
+        letRing={letRing || mode === 'chords'}
         onZoomChange={saveZoom}
       >
         {mode === 'chords' && chordMode.voicingCount === 0 && (

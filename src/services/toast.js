@@ -1,9 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
-import { Toast } from 'toastify-react-native';
+import { createStore } from '../utils/createStore';
+
+/** The toast that ToastHost has yet to show, or null. */
+export const pendingToast = createStore(null);
 
 /** `type` is 'success' or 'error'. */
-export function showToast(type, message) {
-  // The default Modal would swallow touches, and the library announces nothing itself.
-  Toast.show({ type, text1: message, useModal: false });
-  AccessibilityInfo.announceForAccessibility(message);
-}
+export const showToast = (type, message) => pendingToast.setState({ type, message });

@@ -6,6 +6,7 @@ export function createStore(initialState) {
   return {
     getState: () => state,
     setState(nextState) {
+      if (nextState === state) return;
       state = nextState;
       listeners.forEach((listener) => listener(state));
     },

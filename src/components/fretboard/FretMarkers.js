@@ -1,29 +1,23 @@
+import { createContext, use } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { STRINGS } from '../../constants/guitar';
 import { colors } from '../../constants/theme';
 import { useStore } from '../../contexts/useStore';
 import { getStringY } from '../../music/neckGeometry';
 import { getMidi } from '../../music/notes';
-import Drawing from './Drawing';
 import Marker from './Marker';
+
+/** { markers, barres, setup, namer } for the whole neck. */
+export const MarkerContext = createContext(null);
 
 const createCrossPath = (x, y, radius) =>
   `M${x - radius} ${y - radius}l${2 * radius} ${2 * radius}m0 ${-2 * radius}l${-2 * radius} ${2 * radius}`;
 
 /** The dots of one fret. It alone re-renders when a note on that fret is played. */
-export default function FretMarkers({
-  fret,
-  width,
-  height,
-  size,
-  markers,
-  barres,
-  playedCells,
-  setup,
-  namer,
-}) {
+export default function FretMarkers({ fret, x, height, size, playedCells }) {
+  const { markers, barres, setup, namer } = use(MarkerContext);
   const playedStrings = useStore(playedCells.fretStores[fret]);
-  const x = width / 2;
+  const fretMarkers = markers.filter((marker) => marker.fret === fret);
 
   function renderBarre({ firstString, lastString }) {
     const top = getStringY(height, firstString) - size / 2;
@@ -44,7 +38,7 @@ export default function FretMarkers({
   }
 
   function renderCell(string) {
-    const marker = markers.find((candidate) => candidate.string === string);
+    const marker = fretMarkers.find((candidate) => candidate.string === string);
     const isPlayed = playedStrings.includes(string);
     const y = getStringY(height, string);
     if (!marker && !isPlayed) return null;
@@ -75,11 +69,10 @@ export default function FretMarkers({
     );
   }
 
-  if (markers.length === 0 && playedStrings.length === 0) return null;
   return (
-    <Drawing width={width} height={height}>
-      {barres.map(renderBarre)}
+    <>
+      {barres.filter((barre) => barre.fret === fret).map(renderBarre)}
       {STRINGS.map(renderCell)}
-    </Drawing>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
-import { colors, neckColors, SYSTEM_FONT_FAMILY } from '../../constants/theme';
+import { colors, neckColors } from '../../constants/theme';
 
 /** By label length: 'A', 'B♭', 'Sol', 'Sol♯'. */
 const FONT_SIZE_RATIOS = [0.54, 0.46, 0.4, 0.35];
@@ -43,10 +43,8 @@ function Marker({ testID, x, y, size, label, isRoot, isDimmed, isPlayed }) {
         x={x}
         y={y + fontSize * 0.35}
         fill={palette.text}
-        fontFamily={SYSTEM_FONT_FAMILY}
+
         fontSize={fontSize}
-        fontWeight="700"
-        textAnchor="middle"
       >
         {label}
       </Text>

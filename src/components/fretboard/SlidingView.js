@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   view: {
     position: 'absolute',
     top: 0,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
     ...COMPOSITED_LAYER,
   },
 });

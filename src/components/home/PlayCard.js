@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radii, spacing, surfaces, typography } from '../../constants/theme';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { useInstrument } from '../../contexts/usePlaySettings';
+import { useTunings } from '../../contexts/useTunings';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import { getTuningName } from '../tunings/tuningLabels';
@@ -9,7 +10,8 @@ import NeckIllustration from './NeckIllustration';
 
 export default function PlayCard({ onPress }) {
   const { t } = useTranslation();
-  const { instrument, tuning } = usePlaySettings();
+  const instrument = useInstrument();
+  const { tuning } = useTunings();
 
   return (
     <Touchable testID="open-play" onPress={onPress} style={styles.card}>

@@ -2,7 +2,7 @@ import { note } from '@tonaljs/pitch-note';
 import { useEffect, useMemo } from 'react';
 import { INSTRUMENTS } from '../../constants/instruments';
 import { SCALES } from '../../constants/scales';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { usePlaySetting } from '../../contexts/usePlaySettings';
 import { useStore } from '../../contexts/useStore';
 import { createLessonMarkers } from '../../music/lessons/lessonMarkers';
 import { LESSON_SETUP } from '../../music/lessons/parseTab';
@@ -19,7 +19,7 @@ import LessonOverlay from './LessonOverlay';
 const PREFERRED_ZOOM = 2;
 
 export default function LessonNeck({ lesson, runner, noteNameStyle, onRetry }) {
-  const { settings } = usePlaySettings();
+  const leftHanded = usePlaySetting('leftHanded');
   const viewStore = useNeckView(PREFERRED_ZOOM);
   const phase = useStore(runner.state, (state) => state.phase);
   const cueIndex = useStore(runner.state, (state) => state.cueIndex);
@@ -45,7 +45,7 @@ export default function LessonNeck({ lesson, runner, noteNameStyle, onRetry }) {
         barres: [],
         markers: createLessonMarkers(lesson.notes.slice(cueIndex), namer),
       }}
-      leftHanded={settings.leftHanded}
+      leftHanded={leftHanded}
       // Distorted strings do not die away, and would blur into each other.
       letRing={lesson.instrumentId !== 'overdrive'}
       hasStrip={false}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CHORD_TYPES } from '../../constants/chordTypes';
 import { radii, spacing } from '../../constants/theme';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { useChordType, usePlaySetting } from '../../contexts/usePlaySettings';
 import { useNoteNameStyle } from '../../contexts/usePreferences';
 import { formatChordSymbol } from '../../music/chords/chordSymbol';
 import { spellChord } from '../../music/spelling';
@@ -16,7 +16,8 @@ import { useChordSelection } from './useChordSelection';
 
 export default function ChordControls({ chordMode }) {
   const { t } = useTranslation();
-  const { settings, chordType } = usePlaySettings();
+  const root = usePlaySetting('root');
+  const chordType = useChordType();
   const noteNameStyle = useNoteNameStyle();
   const selection = useChordSelection();
   const { voicingIndex, voicingCount, selectVoicing } = chordMode;
@@ -49,8 +50,8 @@ export default function ChordControls({ chordMode }) {
   return (
     <>
       <RootPicker
-        root={settings.root}
-        spellRoot={(root) => spellChord(root, chordType)}
+        root={root}
+        spellRoot={(candidate) => spellChord(candidate, chordType)}
         onSelect={selection.pickRoot}
       />
       <CatalogPicker

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, typography } from '../../constants/theme';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, CONTAINED_LAYOUT, sizes, typography } from '../../constants/theme';
 import { useSound } from '../../contexts/SoundContext';
-import CompactText from '../CompactText';
 import Icon from '../Icon';
 
 /** The last note played, with its octave. */
@@ -22,19 +21,23 @@ export default function NoteReadout({ namer }) {
       aria-label={pitch ? t('play.lastNote', { pitch }) : t('play.noNoteYet')}
       style={styles.readout}
     >
-      <CompactText testID="note-readout" style={styles.pitch}>
-        {pitch}
-      </CompactText>
-      {!pitch && <Icon name="musical-note" size={16} color={colors.teal} />}
+      <View style={styles.content}>
+        {!pitch && <Icon name="musical-note" size={16} color={colors.teal} />}
+        <Text testID="note-readout" allowFontScaling={false} style={styles.pitch}>
+          {pitch}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    minWidth: 52,
+  readout: { width: 52, height: sizes.compactTarget },
+  content: {
+    ...CONTAINED_LAYOUT,
+    position: 'absolute',
+    inset: 0,
     flexDirection: 'row',
-    height: sizes.compactTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },

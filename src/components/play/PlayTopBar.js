@@ -1,11 +1,16 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_TRANSPOSE } from '../../constants/guitar';
 import { INSTRUMENTS } from '../../constants/instruments';
 import { PLAY_MODES } from '../../constants/options';
 import { useIsRecording } from '../../contexts/RecordingsContext';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import {
+  useInstrument,
+  usePlaySetting,
+  useUpdatePlaySettings,
+} from '../../contexts/usePlaySettings';
+import { useTunings } from '../../contexts/useTunings';
 import { formatSigned } from '../../utils/format';
 import { createRange } from '../../utils/math';
 import BackButton from '../BackButton';
@@ -22,9 +27,13 @@ import CatalogPicker from './CatalogPicker';
 const listTranspositions = () =>
   createRange(-MAX_TRANSPOSE, MAX_TRANSPOSE).map((id) => ({ id, label: formatSigned(id) }));
 
-export default function PlayTopBar() {
+function PlayTopBar() {
   const { t } = useTranslation();
-  const { settings, updateSettings, instrument, tuning } = usePlaySettings();
+  const mode = usePlaySetting('mode');
+  const transpose = usePlaySetting('transpose');
+  const instrument = useInstrument();
+  const { tuning } = useTunings();
+  const updateSettings = useUpdatePlaySettings();
   const isRecording = useIsRecording();
   const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
@@ -55,8 +64,8 @@ export default function PlayTopBar() {
         label={t('play.mode')}
         testIDPrefix="mode"
         options={PLAY_MODES.map((id) => ({ id, label: t(`play.modes.${id}`) }))}
-        selectedId={settings.mode}
-        onSelect={(mode) => updateSettings({ mode })}
+        selectedId={mode}
+        onSelect={(value) => updateSettings({ mode: value })}
       />
       <Chip
         testID="pick-tuning"
@@ -69,17 +78,19 @@ export default function PlayTopBar() {
         testID="pick-transpose"
         icon="swap-vertical"
         title={t('play.transpose')}
-        label={formatSigned(settings.transpose)}
-        isActive={settings.transpose !== 0}
+        label={formatSigned(transpose)}
+        isActive={transpose !== 0}
         columns={[5, 9]}
         listOptions={listTranspositions}
-        selectedId={settings.transpose}
-        onSelect={(transpose) => updateSettings({ transpose })}
+        selectedId={transpose}
+        onSelect={(value) => updateSettings({ transpose: value })}
       />
       {isTuningSheetOpen && <TuningSheet onClose={() => setIsTuningSheetOpen(false)} />}
     </Toolbar>
   );
 }
+
+export default memo(PlayTopBar);
 
 const styles = StyleSheet.create({
   guitarChip: { flexShrink: 0 },

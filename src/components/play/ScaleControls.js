@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SCALES } from '../../constants/scales';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { usePlaySetting, useScale, useUpdatePlaySettings } from '../../contexts/usePlaySettings';
 import { spellScale } from '../../music/spelling';
 import { modulo } from '../../utils/math';
 import Chip from '../Chip';
@@ -11,9 +11,12 @@ import ScaleRunButton from './ScaleRunButton';
 
 export default function ScaleControls({ scaleMode, viewStore }) {
   const { t } = useTranslation();
-  const { settings, updateSettings, scale } = usePlaySettings();
+  const root = usePlaySetting('root');
+  const labelMode = usePlaySetting('labelMode');
+  const scale = useScale();
+  const updateSettings = useUpdatePlaySettings();
   const { positions, positionNumber, selectPosition } = scaleMode;
-  const showsDegrees = settings.labelMode === 'degrees';
+  const showsDegrees = labelMode === 'degrees';
   const showsAll = positionNumber === 0;
   const stepPosition = (step) =>
     selectPosition(modulo(positionNumber + step, positions.length + 1));
@@ -21,9 +24,9 @@ export default function ScaleControls({ scaleMode, viewStore }) {
   return (
     <>
       <RootPicker
-        root={settings.root}
-        spellRoot={(root) => spellScale(root, scale)}
-        onSelect={(root) => updateSettings({ root })}
+        root={root}
+        spellRoot={(candidate) => spellScale(candidate, scale)}
+        onSelect={(value) => updateSettings({ root: value })}
       />
       <CatalogPicker
         testID="pick-scale"
@@ -59,7 +62,7 @@ export default function ScaleControls({ scaleMode, viewStore }) {
       />
       <ScaleRunButton
         cells={showsAll ? positions[0] : positions[positionNumber - 1]}
-        root={showsAll ? settings.root : null}
+        root={showsAll ? root : null}
         viewStore={viewStore}
       />
     </>

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing, surfaces } from '../../constants/theme';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { usePlaySetting, useUpdatePlaySettings } from '../../contexts/usePlaySettings';
 import CompactText from '../CompactText';
 import Toggle from '../Toggle';
 
 export default function SoloControls() {
   const { t } = useTranslation();
-  const { settings, updateSettings } = usePlaySettings();
+  const letRing = usePlaySetting('letRing');
+  const updateSettings = useUpdatePlaySettings();
   return (
     <Toggle
       testID="let-ring"
       label={t('play.letRing')}
-      value={settings.letRing}
-      onChange={(letRing) => updateSettings({ letRing })}
+      value={letRing}
+      onChange={(value) => updateSettings({ letRing: value })}
       style={styles.toggle}
     >
       <CompactText>{t('play.letRing')}</CompactText>

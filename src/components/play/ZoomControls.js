@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZOOM_STEP } from '../../constants/guitar';
 import { useStore } from '../../contexts/useStore';
@@ -14,7 +15,7 @@ function ZoomText({ viewStore }) {
   return useStore(viewStore, (view) => formatZoom(view.zoom));
 }
 
-export default function ZoomControls({ viewStore }) {
+function ZoomControls({ viewStore }) {
   const { t } = useTranslation();
 
   function stepZoom(direction) {
@@ -41,3 +42,5 @@ export default function ZoomControls({ viewStore }) {
     />
   );
 }
+
+export default memo(ZoomControls);

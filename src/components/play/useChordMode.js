@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChordType, usePlaySetting } from '../../contexts/usePlaySettings';
 import { formatChordSymbol } from '../../music/chords/chordSymbol';
 import { listBarres, listShapeCells } from '../../music/chords/shapes';
 import { listVoicings } from '../../music/chords/voicings';
@@ -26,9 +27,10 @@ function createDisplay({ shape, root, chordType, setup, noteNameStyle, t }) {
 }
 
 /** What Chords mode shows. Each chord keeps its chosen voicing, so a progression can mix them. */
-export function useChordMode({ settings, setup, chordType }, noteNameStyle, viewStore) {
+export function useChordMode({ mode, setup, noteNameStyle, viewStore }) {
   const { t } = useTranslation();
-  const { mode, root } = settings;
+  const root = usePlaySetting('root');
+  const chordType = useChordType();
   const { openNotes } = setup;
   const [voicingIndexes, setVoicingIndexes] = useState({});
   const chordKey = `${root} ${chordType.id} ${openNotes}`;

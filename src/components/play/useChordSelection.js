@@ -2,7 +2,11 @@ import { useEffect, useRef } from 'react';
 import { CHORD_TYPES } from '../../constants/chordTypes';
 import { useLicense } from '../../contexts/LicenseContext';
 import { useSound } from '../../contexts/SoundContext';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import {
+  useChordType,
+  usePlaySetting,
+  useUpdatePlaySettings,
+} from '../../contexts/usePlaySettings';
 import { addRecentChord, isSameChord } from '../../music/chords/recentChords';
 import { getById } from '../../utils/collections';
 
@@ -12,10 +16,13 @@ import { getById } from '../../utils/collections';
  */
 export function useChordSelection() {
   const { guitar } = useSound();
-  const { settings, updateSettings, chordType } = usePlaySettings();
+  const root = usePlaySetting('root');
+  const chordType = useChordType();
+  const storedChords = usePlaySetting('recentChords');
+  const updateSettings = useUpdatePlaySettings();
   const { isLocked } = useLicense();
-  const currentChord = { root: settings.root, chordTypeId: chordType.id };
-  const unlockedChords = settings.recentChords.filter(
+  const currentChord = { root, chordTypeId: chordType.id };
+  const unlockedChords = storedChords.filter(
     (chord) => !isLocked(getById(CHORD_TYPES, chord.chordTypeId))
   );
   const recentChords = addRecentChord(unlockedChords, currentChord);

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { usePlaySetting, useScale } from '../../contexts/usePlaySettings';
 import { createScaleMarkers } from '../../music/markers';
 import { revealFrets } from '../../music/neckGeometry';
 import { createNoteNamer } from '../../music/noteNames';
@@ -8,8 +9,10 @@ import { listScaleCells } from '../../music/scales';
 import { spellScale } from '../../music/spelling';
 
 /** What Scales mode shows. Position 0 is "All". */
-export function useScaleMode({ settings, setup, scale }, noteNameStyle, viewStore) {
-  const { mode, root, labelMode } = settings;
+export function useScaleMode({ mode, setup, noteNameStyle, viewStore }) {
+  const root = usePlaySetting('root');
+  const labelMode = usePlaySetting('labelMode');
+  const scale = useScale();
   const [selection, setSelection] = useState({ scale, positionNumber: 0 });
   const positionNumber = selection.scale === scale ? selection.positionNumber : 0;
   const positions = useMemo(() => listPositions(setup, root, scale), [setup, root, scale]);

@@ -6,7 +6,7 @@ import { colors, radii, sizes, surfaces } from '../../constants/theme';
 import { useRecordingServices } from '../../contexts/RecordingsContext';
 import { useEngineState } from '../../contexts/SoundContext';
 import { usePedalboard } from '../../contexts/usePedalboard';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { useInstrument } from '../../contexts/usePlaySettings';
 import { useScreenAwake } from '../../contexts/useScreenAwake';
 import { useStore } from '../../contexts/useStore';
 import { showToast } from '../../services/toast';
@@ -19,7 +19,7 @@ export default function RecordButton({ source, isWide }) {
   const { t } = useTranslation();
   const { recorder } = useRecordingServices();
   const { status, session } = useEngineState();
-  const { instrument } = usePlaySettings();
+  const instrument = useInstrument();
   const { pedals } = usePedalboard();
   const { isRecording, elapsedMs } = useStore(recorder.state);
   const label = t(isRecording ? 'recordings.stop' : 'recordings.record');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlaySettings } from '../../contexts/usePlaySettings';
+import { usePlaySetting, useUpdatePlaySettings } from '../../contexts/usePlaySettings';
+import { useTunings } from '../../contexts/useTunings';
 import { usePreferences } from '../../contexts/usePreferences';
 import { formatNoteName, NOTE_NAME_STYLES } from '../../music/noteNames';
 import Panel from '../Panel';
@@ -16,7 +17,9 @@ const NOTE_NAME_OPTIONS = NOTE_NAME_STYLES.map((id) => ({
 
 export default function FretboardSettings() {
   const { t } = useTranslation();
-  const { settings, updateSettings, tuning } = usePlaySettings();
+  const leftHanded = usePlaySetting('leftHanded');
+  const updateSettings = useUpdatePlaySettings();
+  const { tuning } = useTunings();
   const [preferences, updatePreferences] = usePreferences();
   const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
@@ -33,8 +36,8 @@ export default function FretboardSettings() {
         title={t('settings.leftHanded')}
         detail={t('settings.leftHandedDetail')}
         toggle={{
-          value: settings.leftHanded,
-          onChange: (leftHanded) => updateSettings({ leftHanded }),
+          value: leftHanded,
+          onChange: (value) => updateSettings({ leftHanded: value }),
         }}
       />
       <Row title={t('settings.noteNames')}>

@@ -1,9 +1,12 @@
 import { createStore } from '../../utils/createStore';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { createEngineOutput } from './createEngineOutput';
 import { createGuitar } from './createGuitar';
 import { createPlayerPool } from './createPlayerPool';
 
 async function startEngine(audioEngine, options) {
+  // Opening the audio device blocks for tens of milliseconds, which Home need not wait for.
+  await waitForPaint();
   if (!audioEngine) return { status: 'missing', session: null };
   try {
     return { status: 'running', session: await audioEngine.start(options) };

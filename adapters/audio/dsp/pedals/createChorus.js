@@ -1,4 +1,13 @@
 export function createChorus(sampleRate, parts) {
   'worklet';
-  return parts.createModulatedDelay(sampleRate, { centerMs: 16, sweepMs: 4, feedback: 0 });
+  const delay = parts.createModulatedDelay(sampleRate, { centerMs: 16, sweepMs: 4 });
+
+  function process(buffer, frameCount, from, to) {
+    delay.controls.rate = to.rate;
+    delay.controls.depth = to.depth;
+    delay.controls.mix = to.mix;
+    delay.process(buffer, frameCount);
+  }
+
+  return { process };
 }

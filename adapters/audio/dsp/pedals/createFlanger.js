@@ -1,5 +1,14 @@
-/** An equal mix gives the deepest notches, so the flanger has no mix knob. */
+/** The mix stays at half, which gives the deepest notches. */
 export function createFlanger(sampleRate, parts) {
   'worklet';
-  return parts.createModulatedDelay(sampleRate, { centerMs: 3, sweepMs: 2.5, mix: 0.5 });
+  const delay = parts.createModulatedDelay(sampleRate, { centerMs: 3, sweepMs: 2.5 });
+
+  function process(buffer, frameCount, from, to) {
+    delay.controls.rate = to.rate;
+    delay.controls.depth = to.depth;
+    delay.controls.feedback = to.feedback;
+    delay.process(buffer, frameCount);
+  }
+
+  return { process };
 }

@@ -1,25 +1,26 @@
 /**
- * A short delay that a sine sweeps by up to `sweepMs` around `centerMs`. `options.mix` and
- * `options.feedback` apply where the pedal has no such knob.
+ * A short delay that a sine sweeps by up to `sweepMs` around `centerMs`. A pedal sets `controls`
+ * before each block, and the block ramps to them.
  */
 export function createModulatedDelay(sampleRate, options) {
   'worklet';
   const centerFrames = (options.centerMs * sampleRate) / 1000;
   const sweepFrames = (options.sweepMs * sampleRate) / 1000;
   const line = new Float32Array(Math.pow(2, Math.ceil(Math.log2(centerFrames + sweepFrames + 2))));
-  const state = { writeIndex: 0, phase: 0, delayFrames: centerFrames };
+  const state = { writeIndex: 0, phase: 0, delayFrames: centerFrames, mix: 0, feedback: 0 };
+  const controls = { rate: 0, depth: 0, mix: 0.5, feedback: 0 };
 
-  function process(buffer, frameCount, from, to) {
+  function process(buffer, frameCount) {
     const mask = line.length - 1;
-    state.phase = (state.phase + (to.rate * frameCount) / sampleRate) % 1;
-    const endDelay = centerFrames + sweepFrames * to.depth * Math.sin(2 * Math.PI * state.phase);
+    state.phase = (state.phase + (controls.rate * frameCount) / sampleRate) % 1;
+    const endDelay =
+      centerFrames + sweepFrames * controls.depth * Math.sin(2 * Math.PI * state.phase);
     const readStep = 1 - (endDelay - state.delayFrames) / frameCount;
     let writeIndex = state.writeIndex;
     let readPosition = writeIndex + line.length - state.delayFrames;
-    let mix = options.mix ?? from.mix;
-    let feedback = options.feedback ?? from.feedback;
-    const mixStep = ((options.mix ?? to.mix) - mix) / frameCount;
-    const feedbackStep = ((options.feedback ?? to.feedback) - feedback) / frameCount;
+    let { mix, feedback } = state;
+    const mixStep = (controls.mix - mix) / frameCount;
+    const feedbackStep = (controls.feedback - feedback) / frameCount;
 
     for (let frame = 0; frame < frameCount; frame++) {
       const dry = buffer[frame];
@@ -36,7 +37,9 @@ export function createModulatedDelay(sampleRate, options) {
 
     state.writeIndex = writeIndex;
     state.delayFrames = endDelay;
+    state.mix = controls.mix;
+    state.feedback = controls.feedback;
   }
 
-  return { process };
+  return { controls, process };
 }
