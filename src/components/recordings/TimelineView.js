@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, radii, typography } from '../../constants/theme';
 import { createNoteEvents } from '../../music/noteEvents';
 import { readTimeline } from '../../services/recordings/recordingFiles';
-import { createNotePath, createWaveformPath } from './timelinePaths';
+import { createNotePath, createWaveformPath, NOTE_THICKNESS } from './timelinePaths';
 
 const HEIGHT = 140;
 
@@ -30,7 +30,7 @@ function renderPicture(timeline, durationMs, width, t) {
               : createWaveformPath(timeline.peaks, size)
           }
           stroke={colors.amber}
-          strokeWidth={hasNotes ? 4 : 2}
+          strokeWidth={hasNotes ? NOTE_THICKNESS : 2}
           strokeLinecap="round"
         />
       </Svg>

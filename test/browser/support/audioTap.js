@@ -3,11 +3,15 @@ export function installAudioTap() {
   const source = `registerProcessor('test-tap', class extends AudioWorkletProcessor {
     blocks = [];
     wasAudible = false;
+    constructor() {
+      super();
+      this.port.onmessage = ({ data }) => { this.isListening = data; this.blocks = []; };
+    }
     process([[block]]) {
       const isAudible = block?.some((sample) => Math.abs(sample) > 0.005) ?? false;
       if (isAudible && !this.wasAudible) this.port.postMessage({ onsetTime: Date.now() });
       this.wasAudible = isAudible;
-      this.blocks.push(block?.slice() ?? new Float32Array(128));
+      if (this.isListening) this.blocks.push(block?.slice() ?? new Float32Array(128));
       if (this.blocks.length === 8) this.port.postMessage({ blocks: this.blocks.splice(0) });
       return true;
     }
@@ -24,6 +28,7 @@ export function installAudioTap() {
       else tap.onsetTimes.push(data.onsetTime);
     };
     connect.call(node, tapNode);
+    tap.port = tapNode.port;
     tap.context = node.context;
   }
 
@@ -40,6 +45,7 @@ async function collectBlocks(seconds) {
   const blockCount = blocks.length + Math.ceil((seconds * context.sampleRate) / 128);
   while (blocks.length < blockCount) await new Promise((resolve) => setTimeout(resolve, 5));
   window.audioTap.blocks = null;
+  window.audioTap.port.postMessage(false);
   const bytes = new Uint8Array(await new Blob(blocks).arrayBuffer());
   return { samples: new Float32Array(bytes.buffer), sampleRate: context.sampleRate };
 }
@@ -48,6 +54,7 @@ async function collectBlocks(seconds) {
 export async function captureAudio(page, action, seconds = 0.3) {
   await page.evaluate(() => {
     window.audioTap.blocks = [];
+    window.audioTap.port.postMessage(true);
   });
   await action?.();
   return page.evaluate(collectBlocks, seconds);
