@@ -21,6 +21,8 @@ function createChannel() {
       publishBatches([...batches, { id: ++lastId, commands }]);
       shared.lastId.setBlocking(lastId);
     },
+    dropUnread: (type) =>
+      publishBatches(batches.filter((batch) => batch.commands[0]?.type !== type)),
     acknowledge: (readId) => publishBatches(batches.filter((batch) => batch.id > readId)),
   };
 }
@@ -79,6 +81,7 @@ export function createMixerBridge(sampleRate, onMessage) {
   return {
     processBlock,
     sendCommands: channels.commands.send,
+    dropUnreadNotes: () => channels.commands.dropUnread('playNote'),
     sendSampleSet: (command) => channels.samples.send([command]),
   };
 }

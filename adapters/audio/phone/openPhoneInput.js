@@ -24,7 +24,7 @@ async function selectDevice() {
   return device;
 }
 
-export async function openPhoneInput(context, mixerNode, onLost) {
+export async function openPhoneInput({ context, mixerNode, ensureRunning, onLost }) {
   // An adapter node connects only once, so each opening has its own.
   const adapter = context.createRecorderAdapter();
   const recorder = new AudioRecorder();
@@ -41,7 +41,7 @@ export async function openPhoneInput(context, mixerNode, onLost) {
     recorder.connect(adapter);
     adapter.connect(mixerNode);
     // Input that queues up before the context runs would stay as latency.
-    await context.resume();
+    await ensureRunning();
     const result = await recorder.start();
     if (result.status === 'error') throw new Error(`Recorder start failed: ${result.message}`);
     recorder.onError(onLost);

@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { createContextStarter } from './createContextStarter';
 import { createMixerBridge } from './createMixerBridge';
 import { openPhoneInput } from './openPhoneInput';
 import { PLAYBACK_SESSION } from './sessionOptions';
@@ -19,12 +20,19 @@ export async function startPhoneHost() {
   silentSource.offset.value = 0;
   silentSource.connect(node);
   node.connect(context.destination);
+  const ensureRunning = createContextStarter(context);
+  try {
+    // Starting the source first would start the stream too, outside ensureRunning.
+    await ensureRunning();
+  } catch (error) {
+    await context.close();
+    throw error;
+  }
   silentSource.start();
-  await context.resume();
 
   function resume() {
-    // This rejects during a phone call, and the next note tries again.
-    if (context.state !== 'running') context.resume().catch(() => {});
+    // This rejects during a phone call. The notes played meanwhile must not all sound after it.
+    ensureRunning().catch(bridge.dropUnreadNotes);
   }
 
   emitter.on('error', ({ description }) => console.error(`Audio thread failed: ${description}`));
@@ -38,9 +46,10 @@ export async function startPhoneHost() {
     on: (type, listener) => emitter.on(type, listener),
     sendCommands: bridge.sendCommands,
     sendSampleSet: bridge.sendSampleSet,
-    openInput: (onLost) => openPhoneInput(context, node, onLost),
-    // On Android this takes the audio focus from other apps, so it is on only during a take.
-    observeInterruptions: (isEnabled) => AudioManager.observeAudioInterruptions(isEnabled),
+    openInput: (onLost) => openPhoneInput({ context, mixerNode: node, ensureRunning, onLost }),
+    // On Android this lowers the volume of other apps, so it is on only during a take.
+    observeInterruptions: (isEnabled) =>
+      AudioManager.observeAudioInterruptions(isEnabled && 'gainTransientMayDuck'),
     suspend: () => context.suspend(),
     resume,
     close() {

@@ -49,7 +49,7 @@ export default function Fretboard({
   }
 
   return (
-    <View style={styles.fretboard} onLayout={handleLayout}>
+    <View testID="neck-frame" style={styles.fretboard} onLayout={handleLayout}>
       {size && (
         <Instrument
           size={size}

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CHORD_TYPES } from '../../constants/chordTypes';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useChordType, usePlaySetting } from '../../contexts/usePlaySettings';
 import { useNoteNameStyle } from '../../contexts/usePreferences';
 import { formatChordSymbol } from '../../music/chords/chordSymbol';
 import { spellChord } from '../../music/spelling';
 import { getById } from '../../utils/collections';
 import { modulo } from '../../utils/math';
-import Chip from '../Chip';
 import Stepper from '../Stepper';
 import CatalogPicker from './CatalogPicker';
+import RecentChord from './RecentChord';
 import RootPicker from './RootPicker';
 import { useChordSelection } from './useChordSelection';
 
@@ -34,15 +34,11 @@ export default function ChordControls({ chordMode }) {
       noteNameStyle
     );
     return (
-      <Chip
+      <RecentChord
         key={symbol}
-        testID="recent-chord"
-        role="radio"
-        aria-checked={selection.isCurrentChord(chord)}
-        label={symbol}
-        isActive={selection.isCurrentChord(chord)}
-        onPress={() => selection.selectRecentChord(chord)}
-        style={styles.recentChord}
+        symbol={symbol}
+        isCurrent={selection.isCurrentChord(chord)}
+        onSelect={() => selection.selectRecentChord(chord)}
       />
     );
   }
@@ -91,5 +87,4 @@ export default function ChordControls({ chordMode }) {
 const styles = StyleSheet.create({
   recentChords: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   recentContent: { gap: spacing.xs },
-  recentChord: { paddingHorizontal: spacing.sm, borderRadius: radii.segment },
 });

@@ -12,6 +12,8 @@ import TimelineView from './TimelineView';
 import { usePlayback } from './usePlayback';
 
 const SPEED_RANGE = { min: 0.5, max: 1.5, step: 0.05 };
+/** Finer than a finger can point. The slider builds an array of this length on every render. */
+const SCRUBBER_STEP_COUNT = 1000;
 
 export default function PlaybackPanel({ recording }) {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export default function PlaybackPanel({ recording }) {
           valueText={timeText}
           min={0}
           max={recording.durationMs}
-          step={1}
+          step={recording.durationMs / SCRUBBER_STEP_COUNT}
           accessibleStep={recording.durationMs / 20}
           onChange={playback.seekTo}
           onSlidingStart={() => setDragStartMs(positionMs)}

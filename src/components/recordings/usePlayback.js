@@ -31,6 +31,11 @@ export function usePlayback({ audioPath, durationMs }) {
     player.setPlaybackRate(speed, 'high');
   }, [player, speed, status.isLoaded]);
 
+  // Android stays in play mode at the end, and would start again on the next seek.
+  useEffect(() => {
+    if (status.didJustFinish) player.pause();
+  }, [player, status.didJustFinish]);
+
   // iOS seeks exactly only with a tolerance of 0.
   const seekTo = (ms) => player.seekTo(ms / 1000, 0, 0);
 
