@@ -40,21 +40,31 @@ function findPattern(context, startMidi) {
     .find(isPlayablePattern);
 }
 
-/** Adds each blue note in the box's pitch range, on the string where it is nearest to the hand. */
-function addBlueNotes(box, blueCells) {
-  const { minFret, maxFret } = getFretRange(box);
+/** Adds each pitch of `candidates` that `cells` lacks, on the string where it is nearest the hand. */
+function addMissingPitches(cells, candidates) {
+  const { minFret, maxFret } = getFretRange(cells);
   const getDistance = (cell) => Math.abs(cell.fret - (minFret + maxFret) / 2);
-  const candidates = blueCells
-    .filter(({ midi }) => midi >= box[0].midi - 1 && midi <= box.at(-1).midi + 1)
-    .filter(({ fret }) => fret >= minFret - 1 && fret <= maxFret + 1)
+  const missingCells = candidates
+    .filter(({ midi }) => !cells.some((cell) => cell.midi === midi))
     .sort((a, b) => getDistance(a) - getDistance(b));
-  return [...box, ...removeUnisons(candidates)];
+  return [...cells, ...removeUnisons(missingCells)];
+}
+
+function addBlueNotes(box, blueCells) {
+  const isBesideBox = ({ midi }) => midi >= box[0].midi - 1 && midi <= box.at(-1).midi + 1;
+  return addMissingPitches(box, blueCells.filter(isBesideBox));
 }
 
 function createWindow({ setup, scaleCells }, startMidi) {
   const startFret = startMidi - getOpenMidi(setup, 6);
   const minFret = startFret + WINDOW_FRET_COUNT - 1 > MAX_FRET ? startFret - 12 : startFret;
-  return scaleCells.filter(({ fret }) => fret >= minFret && fret < minFret + WINDOW_FRET_COUNT);
+  const cells = scaleCells.filter(
+    ({ fret }) => fret >= minFret && fret < minFret + WINDOW_FRET_COUNT
+  );
+  // Strings tuned more than a fourth apart leave scale notes between them out of the window.
+  const midis = cells.map((cell) => cell.midi);
+  const isInRange = ({ midi }) => midi > Math.min(...midis) && midi < Math.max(...midis);
+  return addMissingPitches(cells, scaleCells.filter(isInRange));
 }
 
 /** Keeps the first cell of each pitch. */

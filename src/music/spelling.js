@@ -5,7 +5,7 @@ import { getPitchClass } from './notes';
 const SHARP_NAMES = 'C C# D D# E F F# G G# A A# B'.split(' ');
 const FLAT_NAMES = 'C Db D Eb E F Gb G Ab A Bb B'.split(' ');
 /** The name of each pitch class where no key decides. */
-export const DEFAULT_NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
+const DEFAULT_NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
 
 const countAccidentals = (name) => Math.abs(note(name).alt);
 const sumAccidentals = (names) => names.reduce((sum, name) => sum + countAccidentals(name), 0);
@@ -65,3 +65,6 @@ export function spellTuning(openNotes) {
   const names = hasAny('Eb', 'Bb') && !hasAny('E', 'B') ? FLAT_NAMES : SHARP_NAMES;
   return pitchClasses.map((pitchClass) => names[pitchClass]);
 }
+
+/** One name per pitch class where there is no key, in agreement with the open strings. */
+export const spellWithoutKey = (openNotes) => selectChromaticNames(spellTuning(openNotes));

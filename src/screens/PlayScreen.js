@@ -21,7 +21,7 @@ import {
 } from '../contexts/usePlaySettings';
 import { useNoteNameStyle } from '../contexts/usePreferences';
 import { createNoteNamer } from '../music/noteNames';
-import { DEFAULT_NAMES } from '../music/spelling';
+import { spellWithoutKey } from '../music/spelling';
 
 export default function PlayScreen() {
   const { t } = useTranslation();
@@ -36,8 +36,12 @@ export default function PlayScreen() {
   const saveZoom = useCallback((zoom) => updateSettings({ zoom }), [updateSettings]);
 
   const soloDisplay = useMemo(
-    () => ({ namer: createNoteNamer(DEFAULT_NAMES, noteNameStyle), markers: [], barres: [] }),
-    [noteNameStyle]
+    () => ({
+      namer: createNoteNamer(spellWithoutKey(setup.openNotes), noteNameStyle),
+      markers: [],
+      barres: [],
+    }),
+    [setup, noteNameStyle]
   );
   const scaleMode = useScaleMode({ mode, setup, noteNameStyle, viewStore });
   const chordMode = useChordMode({ mode, setup, noteNameStyle, viewStore });

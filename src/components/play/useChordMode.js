@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChordType, usePlaySetting } from '../../contexts/usePlaySettings';
 import { formatChordSymbol } from '../../music/chords/chordSymbol';
-import { listBarres, listShapeCells } from '../../music/chords/shapes';
+import { listBarres, listShapeCells, MAX_FRET_SPAN } from '../../music/chords/shapes';
 import { listVoicings } from '../../music/chords/voicings';
 import { createChordMarkers } from '../../music/markers';
 import { revealFrets } from '../../music/neckGeometry';
@@ -48,7 +48,10 @@ export function useChordMode({ mode, setup, noteNameStyle, viewStore }) {
 
   useEffect(() => {
     if (display.markers.length === 0) return;
-    viewStore.setState(revealFrets(viewStore.getState(), getFretRange(display.markers)));
+    // The hand and the fret behind it fit at any zoom. Open strings far from them may stay hidden.
+    const { minFret, maxFret } = getFretRange(display.markers);
+    const range = { minFret: Math.max(minFret, maxFret - MAX_FRET_SPAN), maxFret };
+    viewStore.setState(revealFrets(viewStore.getState(), range));
   }, [display, viewStore]);
 
   return {

@@ -22,8 +22,8 @@ const splitRun = ({ fret, stringIndexes }) =>
   stringIndexes.map((stringIndex) => ({ fret, stringIndexes: [stringIndex] }));
 
 /** Barres the lowest runs until four fingers suffice. Returns what each finger holds. */
-function distributeRuns(runs) {
-  const isSingleBarre = runs.length === 1 && runs[0].stringIndexes.length > 3;
+function distributeRuns(runs, hasOpenString) {
+  const isSingleBarre = runs.length === 1 && runs[0].stringIndexes.length >= 3 && !hasOpenString;
   if (isSingleBarre) return runs;
   for (let barreCount = 0; barreCount < runs.length; barreCount++) {
     const groups = [...runs.slice(0, barreCount), ...runs.slice(barreCount).flatMap(splitRun)];
@@ -44,7 +44,7 @@ export function assignFingers(frets) {
   if (runs.length > FINGERS.length) return null;
 
   let finger = 0;
-  distributeRuns(runs).forEach(({ fret, stringIndexes }, groupIndex, groups) => {
+  distributeRuns(runs, frets.includes(0)).forEach(({ fret, stringIndexes }, groupIndex, groups) => {
     // One finger per fret, as far as that leaves enough fingers for the remaining notes.
     const maxFinger = FINGERS.length - (groups.length - 1 - groupIndex);
     finger = Math.min(maxFinger, Math.max(finger + 1, fret - minFret + 1));

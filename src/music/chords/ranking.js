@@ -5,14 +5,16 @@ import { FINGERS, getHandPosition, MUTED } from './shapes';
 const COSTS = {
   inversion: 10000,
   mutedInnerString: 1000,
-  mutedBassString: 2,
+  squaredMutedBassStrings: 1.1,
   mutedTrebleString: 3,
   finger: 1.5,
   indexBarre: 0.5,
   otherBarre: 5,
+  barreBesideLowerString: 12,
   squaredSpan: 0.5,
   position: 0.6,
   openStringUpTheNeck: 3,
+  unfamiliarShape: 3,
 };
 const LAST_OPEN_POSITION_FRET = 5;
 
@@ -21,23 +23,35 @@ function hasRootInBass(frets, openNotes, root) {
   return getPitchClass(Math.min(...pitches)) === root;
 }
 
-function computeMutingCost(frets) {
+function computeMutingCost(frets, chordType) {
   const isSounding = frets.map((fret) => fret !== MUTED);
   const firstIndex = isSounding.indexOf(true);
   const lastIndex = isSounding.lastIndexOf(true);
   const hasMutedInnerString = isSounding.slice(firstIndex, lastIndex).includes(false);
+  // A power chord is full with three strings.
+  const isPowerChord = chordType.intervals.length === 2;
+  const fullLastIndex = isPowerChord ? firstIndex + 2 : frets.length - 1;
   return (
     (hasMutedInnerString ? COSTS.mutedInnerString : 0) +
-    COSTS.mutedBassString * firstIndex +
-    COSTS.mutedTrebleString * (frets.length - 1 - lastIndex)
+    COSTS.squaredMutedBassStrings * firstIndex ** 2 +
+    COSTS.mutedTrebleString * Math.abs(fullLastIndex - lastIndex)
   );
 }
 
-function computeFingerCost(fingers, finger) {
+function computeFingerCost({ frets, fingers }, finger) {
   if (!fingers.includes(finger)) return 0;
   const isBarre = fingers.indexOf(finger) !== fingers.lastIndexOf(finger);
   if (!isBarre) return COSTS.finger;
-  return COSTS.finger + (finger === 1 ? COSTS.indexBarre : COSTS.otherBarre);
+  // The finger also lies over the thinner strings, and has to bend back to clear a lower note there.
+  const barreIndex = fingers.lastIndexOf(finger);
+  const mustBendBack = frets
+    .slice(barreIndex)
+    .some((fret) => fret !== MUTED && fret < frets[barreIndex]);
+  return (
+    COSTS.finger +
+    (finger === 1 ? COSTS.indexBarre : COSTS.otherBarre) +
+    (mustBendBack ? COSTS.barreBesideLowerString : 0)
+  );
 }
 
 function computeReachCost(frets) {
@@ -52,12 +66,13 @@ function computeReachCost(frets) {
 }
 
 /** Best first: root in the bass, then no muted inner string, then easy, full and low. */
-export function rankShapes(shapes, openNotes, root) {
-  const computeCost = ({ frets, fingers }) =>
+export function rankShapes(shapes, { openNotes, root, chordType }) {
+  const computeCost = ({ frets, fingers, isFamiliar }) =>
     (hasRootInBass(frets, openNotes, root) ? 0 : COSTS.inversion) +
-    computeMutingCost(frets) +
+    computeMutingCost(frets, chordType) +
     computeReachCost(frets) +
-    FINGERS.reduce((sum, finger) => sum + computeFingerCost(fingers, finger), 0);
+    (isFamiliar ? 0 : COSTS.unfamiliarShape) +
+    FINGERS.reduce((sum, finger) => sum + computeFingerCost({ frets, fingers }, finger), 0);
 
   return shapes
     .map((shape) => ({ shape, cost: computeCost(shape) }))

@@ -35,9 +35,13 @@ function listStoredShapes(root, { shapes }) {
   ];
 }
 
+/** How many frets higher than in standard tuning each string is played. */
+const listFretOffsets = (openNotes) =>
+  openNotes.map((openNote, index) => STANDARD_TUNING.openNotes[index] - openNote);
+
 /** The frets that give the same pitches in `openNotes`, or null if one falls off the neck. */
 function shiftFrets(frets, openNotes) {
-  const offsets = openNotes.map((openNote, index) => STANDARD_TUNING.openNotes[index] - openNote);
+  const offsets = listFretOffsets(openNotes);
   const isOnNeck = (fret, index) =>
     fret === MUTED || (fret + offsets[index] >= 0 && fret + offsets[index] <= MAX_FRET);
   if (!frets.every(isOnNeck)) return null;
@@ -58,7 +62,7 @@ function findShapes(root, chordType, openNotes) {
   const candidates = rootedShapes.length > 0 ? rootedShapes : searchPlayable(false);
 
   const selected = [];
-  for (const shape of rankShapes(candidates, openNotes, root)) {
+  for (const shape of rankShapes(candidates, { openNotes, root, chordType })) {
     const isNewPosition = (other) => Math.abs(compareByPosition(shape, other)) >= MIN_POSITION_GAP;
     if (selected.every(isNewPosition)) selected.push(shape);
     if (selected.length === MAX_FOUND_SHAPES) break;
@@ -66,20 +70,30 @@ function findShapes(root, chordType, openNotes) {
   return selected;
 }
 
-/** The playable shapes of a chord in a tuning, best first. Empty when nothing fits. */
-export function listVoicings(root, chordType, openNotes) {
-  const storedShapes = listStoredShapes(root, chordType);
-  const isStandard = openNotes.every((note, index) => note === STANDARD_TUNING.openNotes[index]);
-  if (isStandard) return storedShapes;
-
-  const shiftedShapes = storedShapes.flatMap((shape) => {
+function listShiftedShapes(root, chordType, openNotes) {
+  return listStoredShapes(root, chordType).flatMap((shape) => {
     const frets = shiftFrets(shape.frets, openNotes);
     if (!frets) return [];
     // A shape that the tuning leaves alone keeps its usual fingers.
-    return isSubsetShape(frets, shape.frets) ? [shape] : fingerPlayableShapes([frets]);
+    return isSubsetShape(frets, shape.frets)
+      ? [{ ...shape, isFamiliar: true }]
+      : fingerPlayableShapes([frets]);
   });
-  const foundShapes = findShapes(root, chordType, openNotes).filter(
-    (found) => !shiftedShapes.some((shifted) => isSubsetShape(found.frets, shifted.frets))
-  );
-  return rankShapes([...shiftedShapes, ...foundShapes], openNotes, root);
+}
+
+const appendNewShapes = (shapes, candidates) => [
+  ...shapes,
+  ...candidates.filter(({ frets }) => !shapes.some((shape) => isSubsetShape(frets, shape.frets))),
+];
+
+/** The playable shapes of a chord in a tuning, best first. Empty when nothing fits. */
+export function listVoicings(root, chordType, openNotes) {
+  const shiftedShapes = listShiftedShapes(root, chordType, openNotes);
+  const [offset, ...otherOffsets] = listFretOffsets(openNotes);
+  if (otherOffsets.every((other) => other === offset)) {
+    // The strings keep their standard intervals, so the familiar shapes apply under other names.
+    return appendNewShapes(listStoredShapes(modulo(root + offset, 12), chordType), shiftedShapes);
+  }
+  const shapes = appendNewShapes(shiftedShapes, findShapes(root, chordType, openNotes));
+  return rankShapes(shapes, { openNotes, root, chordType });
 }

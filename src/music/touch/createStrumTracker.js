@@ -2,9 +2,10 @@ import { listSteps } from '../../utils/math';
 import { getStringAtY } from '../neckGeometry';
 import { getSwipeVelocity, trackString } from './movement';
 
-const MIN_SWIPE_DISTANCE = 3;
+/** A tapping finger drifts by less than this many points. */
+const MIN_SWIPE_DISTANCE = 8;
 // A tap and a swipe start alike. Strumming on touch-down would add bass strings to every upstroke.
-export const TAP_TIMEOUT_MS = 60;
+export const TAP_TIMEOUT_MS = 80;
 
 /**
  * Tracks touches on the strum zone. `onTap` fires when a finger lifts or rests for TAP_TIMEOUT_MS.

@@ -130,6 +130,9 @@ test.each([
   ['G', 'major', 'open-g', 'x00000 x00000'],
   ['D', 'major', 'drop-d', '000232 000132'],
   ['Eb', 'major', 'half-step-down', '022100 023100'],
+  ['C', 'minor', 'half-step-down', 'x46654 x13421'],
+  ['F', '5', 'drop-d', '333xxx 111xxx'],
+  ['C', '5', 'drop-d', 'x355xx x134xx'],
   ['D', 'sus4', 'dadgad', '000000 000000'],
 ])('the first shape of %s %s in %s is %s', (root, chordTypeId, tuningId, expected) => {
   expect(formatShape(listShapes(root, chordTypeId, tuningId)[0])).toBe(expected);

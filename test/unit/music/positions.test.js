@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { SCALES } from '../../../src/constants/scales';
 import { getFretRange, getMidi } from '../../../src/music/notes';
 import { createScaleRun, listPositions } from '../../../src/music/positions';
+import { createRange } from '../../../src/utils/math';
 import { arbitrarySetup, getOpenNotes, getScale, ROOTS, STANDARD_SETUP } from '../../support/music';
 
 /** The frets of each string, from string 6 to string 1. */
@@ -69,6 +70,19 @@ test('in any tuning a position holds only scale notes that are on the neck', () 
     }
   );
   fc.assert(property, { numRuns: 300 });
+});
+
+test.each(['drop-d', 'dadgad', 'open-c'])('no position skips a scale note in %s', (tuningId) => {
+  const setup = { openNotes: getOpenNotes(tuningId), transpose: 0 };
+  for (const scale of SCALES) {
+    for (const cells of listPositions(setup, ROOTS.C, scale)) {
+      const midis = cells.map((cell) => cell.midi);
+      const expected = createRange(Math.min(...midis), Math.max(...midis)).filter((midi) =>
+        scale.intervals.includes(midi % 12)
+      );
+      expect(new Set(midis)).toEqual(new Set(expected));
+    }
+  }
 });
 
 test('a scale run goes from root to root and back', () => {

@@ -202,6 +202,13 @@ describe('the strum zone', () => {
     expect(log).toEqual(['chord']);
   });
 
+  test('a tap that drifts a little still strums', () => {
+    pressFinger(1, getStrumPoint(3));
+    moveFinger(1, { x: STRUM_ZONE_X, y: getStrumPoint(3).y + 6 });
+    router.endTouch(1);
+    expect(log).toEqual(['chord']);
+  });
+
   test('a resting finger strums without waiting for the lift', () => {
     pressFinger(1, getStrumPoint(3));
     jest.advanceTimersByTime(TAP_TIMEOUT_MS);
