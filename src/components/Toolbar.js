@@ -12,7 +12,9 @@ export default function Toolbar({ trailing, children }) {
   return (
     <View style={[styles.row, { gap, paddingHorizontal: gap }, isWrapped && styles.wrapped]}>
       {children}
-      <View style={[styles.row, styles.trailing, { gap }]}>{trailing}</View>
+      <View style={[styles.row, styles.trailing, { gap }, isWrapped && styles.wrappedTrailing]}>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -20,5 +22,7 @@ export default function Toolbar({ trailing, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapped: { flexWrap: 'wrap' },
-  trailing: { marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto', justifyContent: 'flex-end' },
+  // Room for a take's timer, so that starting one does not wrap the bar and move the neck.
+  wrappedTrailing: { minWidth: 130 },
 });

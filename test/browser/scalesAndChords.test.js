@@ -38,6 +38,15 @@ test('the play button sounds the scale from its root', async ({ page }) => {
   expect(midis.map(Math.round)).toEqual([45, 48, 50, 52, 55, 57]);
 });
 
+test('changing the guitar ends a scale run', async ({ page }) => {
+  await openPlay(page, { mode: 'scales', scaleId: 'major' });
+  await page.getByTestId('play-scale').tap();
+  await pickOption(page, 'pick-guitar', 'electric');
+  await expect(page.getByTestId('play-scale')).toHaveAccessibleName('Play the scale', {
+    timeout: 3000,
+  });
+});
+
 test('B minor strums its five notes, and silences string 6 of the chord before', async ({
   page,
 }) => {

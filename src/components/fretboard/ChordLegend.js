@@ -45,7 +45,7 @@ export default function ChordLegend({ chord, width, height, leftHanded, setup, n
       >
         <CompactText
           testID="chord-title"
-          numberOfLines={2}
+          numberOfLines={3}
           style={[styles.title, chord.title.length > 9 && styles.longTitle]}
         >
           {chord.title}
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   muted: { color: colors.dangerText, fontSize: 15 },
   plate: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.xs },
   title: { color: colors.amber, fontSize: 20, fontWeight: '700', textAlign: 'center' },
-  longTitle: { fontSize: 13 },
+  longTitle: { fontSize: 12, lineHeight: 13 },
 });

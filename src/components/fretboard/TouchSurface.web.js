@@ -1,11 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-function consumeEvent(event) {
-  if (event.cancelable) event.preventDefault();
-  event.stopPropagation();
-}
-
 /** DOM listeners, not React props: they run sooner, and the wheel listener must not be passive. */
 function attachListeners(element, { router, originLeft }, signal) {
   let bounds = element.getBoundingClientRect();
@@ -29,10 +24,8 @@ function attachListeners(element, { router, originLeft }, signal) {
     },
     pointerup: (event) => router.endTouch(event.pointerId),
     pointercancel: () => router.cancelTouches(),
-    // Otherwise each note also costs a round of responder, mouse, focus and click events.
-    touchstart: consumeEvent,
-    touchmove: consumeEvent,
-    touchend: consumeEvent,
+    // Otherwise each note also costs a round of emulated mouse, focus and click events.
+    touchstart: (event) => event.cancelable && event.preventDefault(),
     // A long press is a held note.
     contextmenu: (event) => event.preventDefault(),
     wheel(event) {

@@ -67,7 +67,7 @@ export default function LessonTopBar({ lesson, runner, tempoPercent, onTempoChan
 const styles = StyleSheet.create({
   title: { flex: 1, minWidth: 100, marginLeft: spacing.xs, fontSize: 16, color: colors.amber },
   tempo: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  slider: { width: 120 },
+  slider: { width: 120, marginHorizontal: spacing.xs },
   runButton: { minWidth: 100 },
   primaryButton: { backgroundColor: colors.violet },
 });

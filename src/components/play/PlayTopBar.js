@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_TRANSPOSE } from '../../constants/guitar';
 import { INSTRUMENTS } from '../../constants/instruments';
 import { PLAY_MODES } from '../../constants/options';
@@ -24,11 +24,14 @@ import { getTuningName } from '../tunings/tuningLabels';
 import TuningSheet from '../tunings/TuningSheet';
 import CatalogPicker from './CatalogPicker';
 
+const TUNING_CHIP_WIDTH_SHARE = 0.28;
+
 const listTranspositions = () =>
   createRange(-MAX_TRANSPOSE, MAX_TRANSPOSE).map((id) => ({ id, label: formatSigned(id) }));
 
 function PlayTopBar() {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const mode = usePlaySetting('mode');
   const transpose = usePlaySetting('transpose');
   const instrument = useInstrument();
@@ -72,7 +75,7 @@ function PlayTopBar() {
         label={getTuningName(tuning, t)}
         aria-label={`${t('tuningSheet.title')}: ${getTuningName(tuning, t)}`}
         onPress={() => setIsTuningSheetOpen(true)}
-        style={styles.tuningChip}
+        style={[styles.tuningChip, { maxWidth: width * TUNING_CHIP_WIDTH_SHARE }]}
       />
       <PickerChip
         testID="pick-transpose"
@@ -94,5 +97,5 @@ export default memo(PlayTopBar);
 
 const styles = StyleSheet.create({
   guitarChip: { flexShrink: 0 },
-  tuningChip: { flexShrink: 1, maxWidth: 180 },
+  tuningChip: { flexShrink: 1 },
 });

@@ -55,6 +55,19 @@ export default function ExportPanel({ recording }) {
     );
   }
 
+  if (isMenuOpen) {
+    return (
+      <>
+        <OptionGrid options={options} columns={[3, 3]} onSelect={selectFormat} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => setIsMenuOpen(false)}
+        />
+      </>
+    );
+  }
+
   return (
     <>
       {failedFormat && (
@@ -68,10 +81,8 @@ export default function ExportPanel({ recording }) {
         testID="export"
         icon="share-outline"
         label={t('export.title')}
-        aria-expanded={isMenuOpen}
-        onPress={() => setIsMenuOpen(!isMenuOpen)}
+        onPress={() => setIsMenuOpen(true)}
       />
-      {isMenuOpen && <OptionGrid options={options} columns={[3, 3]} onSelect={selectFormat} />}
     </>
   );
 }

@@ -46,7 +46,7 @@ export function createLibrary({ recordings: index, exportJobs }) {
       );
       const isUnchanged =
         recordings.length === index.getState().length &&
-        recordings.every((recording, position) => recording === index.getState()[position]);
+        recordings.every((recording, entryIndex) => recording === index.getState()[entryIndex]);
       if (!isUnchanged) await index.update(() => recordings);
       status.setState('ready');
     } catch {

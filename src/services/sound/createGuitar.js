@@ -31,13 +31,20 @@ export function createGuitar(outputPromise) {
     status.setState('ready');
   }
 
+  function dampAll() {
+    readyOutput?.dampAll();
+    pendingNotes.clear();
+    listenerTimers.cancelAll();
+    emitter.emit('dampAll');
+  }
+
   return {
     status,
 
     async selectSampleSet(id) {
       if (id === requestedSetId && status.getState() !== 'error') return;
       requestedSetId = id;
-      readyOutput?.dampAll();
+      if (readyOutput) dampAll();
       readyOutput = null;
       status.setState('loading');
       try {
@@ -57,12 +64,7 @@ export function createGuitar(outputPromise) {
 
     dampString: (string) => readyOutput?.dampString(string),
 
-    dampAll() {
-      readyOutput?.dampAll();
-      pendingNotes.clear();
-      listenerTimers.cancelAll();
-      emitter.emit('dampAll');
-    },
+    dampAll,
 
     /** Events: 'note' when a note starts to sound, and 'dampAll'. Returns the unsubscriber. */
     on: (event, listener) => emitter.on(event, listener),
