@@ -5,5 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// Terser's rewrites make the compiled Vorbis encoder several times slower. Names are still mangled.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = config;
