@@ -2,7 +2,7 @@ import { createTaskQueue } from '../../src/utils/createTaskQueue';
 import { createChirp, findChirpFrame, PROBE_SECONDS } from './latency';
 
 // Neither Android nor Chromium reliably reports an unplug, and Android reopens the built-in microphone.
-export const DEVICE_POLL_INTERVAL_MS = 50;
+const DEVICE_POLL_INTERVAL_MS = 50;
 
 /** The live input half of an AudioSession. */
 export function createInputControl({ host, sendRequest, onInputLost }) {

@@ -1,4 +1,4 @@
-export const MIN_AD_INTERVAL_MS = 5 * 60 * 1000;
+const MIN_AD_INTERVAL_MS = 5 * 60 * 1000;
 
 /** Nothing sounds on these screens. Play, Live Input and the lesson player are not among them. */
 const AD_ROUTE_NAMES = ['Home', 'Lessons', 'Recordings'];

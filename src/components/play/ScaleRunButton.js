@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_VELOCITY } from '../../constants/guitar';
 import { useSound } from '../../contexts/SoundContext';
+import { useStore } from '../../contexts/useStore';
 import { revealFrets } from '../../music/neckGeometry';
 import { getFretRange } from '../../music/notes';
 import { createScaleRun } from '../../music/positions';
@@ -24,6 +25,7 @@ const createRunNotes = (run) =>
 export default function ScaleRunButton({ cells, root, viewStore }) {
   const { t } = useTranslation();
   const { guitar } = useSound();
+  const isSoundReady = useStore(guitar.status) === 'ready';
   const [playingCells, setPlayingCells] = useState(null);
   const isPlaying = playingCells === cells;
 
@@ -37,6 +39,7 @@ export default function ScaleRunButton({ cells, root, viewStore }) {
     const unsubscribe = guitar.on('dampAll', stopRun);
     return () => {
       clearTimeout(timer);
+      // The listener is still subscribed, so a change of `cells` also clears `playingCells`.
       guitar.dampAll();
       unsubscribe();
     };
@@ -46,6 +49,7 @@ export default function ScaleRunButton({ cells, root, viewStore }) {
     <IconButton
       testID="play-scale"
       isCompact
+      disabled={!isSoundReady}
       isActive={isPlaying}
       icon={isPlaying ? 'stop' : 'play'}
       label={t(isPlaying ? 'play.stopScale' : 'play.playScale')}

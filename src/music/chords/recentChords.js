@@ -1,4 +1,4 @@
-export const MAX_RECENT_CHORDS = 4;
+const MAX_RECENT_CHORDS = 4;
 
 export const isSameChord = (a, b) => a.root === b.root && a.chordTypeId === b.chordTypeId;
 

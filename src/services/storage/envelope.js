@@ -1,5 +1,5 @@
 /** The version of all stored JSON. docs/storage.md describes the format. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export class UnsupportedVersionError extends Error {}
 

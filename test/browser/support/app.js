@@ -38,7 +38,7 @@ export async function pickOption(page, pickerTestId, optionId) {
 export const goBack = (page) => page.getByTestId('back').last().tap();
 
 /** Animated styles reach the page one frame after their value changes. */
-export const waitForFrames = (page) =>
+const waitForFrames = (page) =>
   page.evaluate(async () => {
     for (let count = 0; count < 3; count++) await new Promise(requestAnimationFrame);
   });
