@@ -57,6 +57,8 @@ test.describe('when the samples fail to load', () => {
   test('Play says so and loads them on a retry', async ({ page, touch }) => {
     await page.route('**/*.wav', (route) => route.abort());
     await page.goto('/play');
+    // Opening Play retries once by itself, before the neck is drawn.
+    await expect(page.getByTestId('fretboard')).toBeVisible();
     await expect(page.getByText("The guitar sound didn't load.")).toBeVisible();
     await page.unrouteAll();
     await page.getByRole('button', { name: 'Try again' }).tap();

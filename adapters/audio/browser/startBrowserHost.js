@@ -22,7 +22,9 @@ export async function startBrowserHost({ bufferFrames }) {
   const node = await createMixerNode(context);
 
   function resume() {
-    if (context.state !== 'running' && navigator.userActivation.hasBeenActive) context.resume();
+    if (context.state === 'running' || !navigator.userActivation.hasBeenActive) return;
+    // This rejects if a change of buffer size closes the context first.
+    context.resume().catch(() => {});
   }
 
   node.port.onmessage = ({ data }) => emitter.emit(data.type, data);

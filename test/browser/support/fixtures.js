@@ -8,7 +8,7 @@ export const test = base.extend({
 
   async page({ page, baseURL, expectedLogPattern }, provide) {
     const problems = [];
-    page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('pageerror', (error) => problems.push(error.stack || `${error} at ${page.url()}`));
     page.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
       // The browser itself asks for the favicon, also while offline.
